@@ -1,0 +1,4 @@
+package: httpapi
+output: routes.gen.go
+generate:
+  gin-server: true

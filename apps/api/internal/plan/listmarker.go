@@ -1,0 +1,69 @@
+package plan
+
+import (
+	"regexp"
+	"slices"
+	"strconv"
+	"strings"
+
+	"pinstep/api/internal/contract"
+)
+
+var (
+	// stepLabelPattern matches "Step 1:" in each supported language.
+	stepLabelPattern = regexp.MustCompile(`^(?i:(?:step|paso|крок|schritt|étape|ステップ|手順|步骤)\p{Zs}*[\p{Nd}一二三四五六七八九十]+` +
+		`|第[\p{Nd}一二三四五六七八九十]+步)\p{Zs}*(?:[:：、，]|[.)．–—-](?:\p{Zs}|$))\p{Zs}*`)
+	// numberMarkerPattern matches "1.", "1)", "(1)" and their full-width forms.
+	numberMarkerPattern = regexp.MustCompile(`^[(（]?(\p{Nd}{1,2})([.．、)）])(\p{Zs}*)`)
+	// symbolMarkerPattern matches the markers that cannot be operators.
+	symbolMarkerPattern = regexp.MustCompile(`^(?:[•①-⑳]|[-*] \[[ xX]\])\p{Zs}*`)
+	// dashMarkerPattern matches a bullet before a word; before a number or a variable it is a sign.
+	dashMarkerPattern = regexp.MustCompile(`^[-*] +((?:\pL{3}|\p{Lo})[^=]*)$`)
+	operatorPattern   = regexp.MustCompile(`^(?:[+*/×÷·=<>]|[-−] )`)
+	// germanMonthPattern identifies a date such as "3. Oktober", which any plan may quote from a photo.
+	germanMonthPattern = regexp.MustCompile(`^(?:Jan(?:uar)?|Feb(?:ruar)?|März|Apr(?:il)?|Mai|Ju[nl]i|Aug(?:ust)?` +
+		`|Sept(?:ember)?|Okt(?:ober)?|Nov(?:ember)?|Dez(?:ember)?)\b`)
+	// exerciseLabelPattern captures the number in "Exercise 2a." in each supported language.
+	exerciseLabelPattern = regexp.MustCompile(`^(?i:exercises?|ejercicios?|вправа|завдання|aufgaben?|exercices?|問題?|练习|第|#|№)?` +
+		`\p{Zs}*(\d+(?:[.–-]\d+)*[a-z]?)[.):題题問]?$`)
+)
+
+// removeListMarker removes a leading step number or bullet from text.
+//
+// German writes ordinals like list numbers ("2. Schublade leeren"), so there "N." is a marker only
+// when N is one of positions, the item's 1-based positions in the lists that contain it.
+func removeListMarker(text string, language contract.Language, positions ...int) string {
+	text = symbolMarkerPattern.ReplaceAllString(text, "")
+	text = dashMarkerPattern.ReplaceAllString(text, "$1")
+	text = stepLabelPattern.ReplaceAllString(text, "")
+
+	groups := numberMarkerPattern.FindStringSubmatch(text)
+	if groups == nil {
+		return text
+	}
+	punctuation, spacing, remainder := groups[2], groups[3], text[len(groups[0]):]
+	// Full-width digits give 0, which is no position.
+	number, _ := strconv.Atoi(groups[1])
+
+	isOrdinal := punctuation == "." &&
+		(germanMonthPattern.MatchString(remainder) || language == contract.LanguageDe && !slices.Contains(positions, number))
+	isExpression := operatorPattern.MatchString(remainder) || spacing == "" && remainder != "" && !startsWithWord(remainder)
+	isInlineList := slices.Contains(strings.Fields(remainder), strconv.Itoa(number+1)+punctuation) &&
+		!strings.HasSuffix(remainder, " "+strconv.Itoa(number+1)+punctuation)
+	if isOrdinal || isExpression || isInlineList {
+		return text
+	}
+	return remainder
+}
+
+var wordStartPattern = regexp.MustCompile(`^(?:\p{Lu}\pL|\p{Lo}|[「『“])`)
+
+// startsWithWord distinguishes "1.Pick" and "1.拾う" from "1.5 cups" and "(2)x".
+func startsWithWord(text string) bool {
+	return wordStartPattern.MatchString(text)
+}
+
+// normalizeGroup returns a recipe name, or an exercise number without the label that the app adds.
+func normalizeGroup(group string, language contract.Language) string {
+	return removeListMarker(exerciseLabelPattern.ReplaceAllString(normalizeLine(group), "$1"), language)
+}

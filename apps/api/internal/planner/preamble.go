@@ -1,0 +1,35 @@
+package planner
+
+import (
+	"bufio"
+	"bytes"
+	"io"
+	"strings"
+)
+
+// skipPreamble discards what a model writes before its JSON: sentences, a code fence and <think>
+// blocks. It returns a reader that starts at the first brace that is outside such a block and is
+// followed by a quoted name.
+func skipPreamble(output *bufio.Reader) (io.Reader, error) {
+	const objectStart = `{"`
+	var skipped []byte // without white space
+	isInThinkBlock := false
+	for {
+		character, err := output.ReadByte()
+		if err != nil {
+			return nil, err
+		}
+		if character <= ' ' {
+			continue
+		}
+		skipped = append(skipped, character)
+		switch {
+		case bytes.HasSuffix(skipped, []byte("<think>")):
+			isInThinkBlock = true
+		case bytes.HasSuffix(skipped, []byte("</think>")):
+			isInThinkBlock = false
+		case bytes.HasSuffix(skipped, []byte(objectStart)) && !isInThinkBlock:
+			return io.MultiReader(strings.NewReader(objectStart), output), nil
+		}
+	}
+}
