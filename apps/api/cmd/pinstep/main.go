@@ -31,7 +31,7 @@ func newRootCommand() *cobra.Command {
 		SilenceUsage:      true,
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
-	root.AddCommand(newServeCommand(), newConfigCommand(), newUsageCommand())
+	root.AddCommand(newServeCommand(), newConfigCommand(), newUsageCommand(), newEvalCommand())
 	return root
 }
 
