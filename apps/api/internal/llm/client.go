@@ -4,7 +4,6 @@ package llm
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"net"
 	"net/http"
@@ -66,7 +65,7 @@ func (c *Client) OpenStream(ctx context.Context, request Request) (*Stream, erro
 	}
 	return backoff.Retry(ctx, func() (*Stream, error) {
 		stream, err := c.sendRequest(ctx, request)
-		if failure, isFailure := errors.AsType[*Error](err); isFailure && failure.isTransient() {
+		if isTransient(err) {
 			return nil, err
 		}
 		return stream, backoff.Permanent(err)
@@ -87,7 +86,8 @@ func (c *Client) sendRequest(ctx context.Context, request Request) (*Stream, err
 		return nil, readErrorResponse(response)
 	}
 	stream := newStream(response.Body)
-	if err := stream.waitForOutput(); err != nil {
+	// A permanent failure stays in the stream, so that the caller gets its usage too.
+	if err := stream.waitForOutput(); isTransient(err) {
 		stream.Close()
 		return nil, err
 	}

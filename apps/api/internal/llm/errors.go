@@ -1,12 +1,14 @@
 package llm
 
 import (
+	"bytes"
 	"crypto/tls"
 	"errors"
 	"fmt"
 	"io"
 	"net"
 	"net/http"
+	"slices"
 	"strconv"
 	"strings"
 	"time"
@@ -62,8 +64,9 @@ func (e *Error) Error() string {
 
 func (e *Error) Unwrap() error { return e.detail }
 
-func (e *Error) isTransient() bool {
-	return e.Cause == CauseConnection || e.Cause == CauseThrottled || e.Cause == CauseProviderFailure
+func isTransient(err error) bool {
+	failure, isFailure := errors.AsType[*Error](err)
+	return isFailure && slices.Contains([]Cause{CauseConnection, CauseThrottled, CauseProviderFailure}, failure.Cause)
 }
 
 // newConnectionError keeps only socket and certificate errors: others from net/http quote the reply.
@@ -106,8 +109,7 @@ func newProviderError(status int, body []byte) *Error {
 			Message string `json:"message"`
 		} `json:"error"`
 	}
-	// Gemini wraps the body in an array. A body of any other shape leaves decoded empty.
-	_ = json.Unmarshal([]byte(strings.Trim(string(body), "[] \r\n")), &decoded)
+	_ = json.Unmarshal(unwrapArray(body), &decoded) // a body of another shape leaves decoded empty
 
 	if status == http.StatusOK {
 		if code, isNumber := decoded.Error.Code.(float64); isNumber && code >= 400 && code <= 599 {
@@ -116,6 +118,11 @@ func newProviderError(status int, body []byte) *Error {
 	}
 	description := strings.ToLower(fmt.Sprint(decoded.Error.Code, decoded.Error.Type, decoded.Error.Message))
 	return &Error{Cause: classifyFailure(status, description), Status: status}
+}
+
+// unwrapArray removes the array that Gemini puts around an error body.
+func unwrapArray(body []byte) []byte {
+	return bytes.Trim(body, "[] \r\n")
 }
 
 func classifyFailure(status int, description string) Cause {

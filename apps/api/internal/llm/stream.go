@@ -95,7 +95,7 @@ func (s *Stream) readChunk() error {
 		return nil
 	}
 	var decoded chunk
-	if json.Unmarshal([]byte(event.Data), &decoded, jsontext.AllowInvalidUTF8(true)) != nil {
+	if json.Unmarshal(unwrapArray([]byte(event.Data)), &decoded, jsontext.AllowInvalidUTF8(true)) != nil {
 		return &Error{Cause: CauseInvalidStream}
 	}
 	if decoded.Error != nil {

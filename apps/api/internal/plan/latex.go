@@ -23,13 +23,14 @@ var (
 	commandPattern = regexp.MustCompile(`\\[a-zA-Z]+`)
 	degreePattern  = regexp.MustCompile(`\^(?:\\circ\b|\{\\circ\})`)
 	// The patterns with braces match only innermost groups; convertLatex repeats them.
-	wrapperPattern       = regexp.MustCompile(`\\(?:text|textbf|textit|mathrm|mathbf|boxed)\{([^{}]*)\}`)
-	scriptPattern        = regexp.MustCompile(`([\^_])\{([^{}]*)\}`)
-	rootPattern          = regexp.MustCompile(`\\sqrt(\[3\])?\{([^{}]*)\}`)
-	fractionPattern      = regexp.MustCompile(`\\[dt]?frac *(?:\{([^{}]*)\}|(\d)) *(?:\{([^{}]*)\}|(\d))`)
-	atomPattern          = regexp.MustCompile(`^√?(?:\d+(?:[.,]\d+)?|\pL)[²³]?$`)
-	integerRatioPattern  = regexp.MustCompile(`^\d+/\d+$`)
-	escapedPunctuation   = strings.NewReplacer(`\%`, "%", `\$`, "$", `\,`, " ", `\;`, " ", `\!`, "", `{,}`, ",")
+	wrapperPattern     = regexp.MustCompile(`\\(?:text|textbf|textit|mathrm|mathbf|boxed)\{([^{}]*)\}`)
+	scriptPattern      = regexp.MustCompile(`([\^_])\{([^{}]*)\}`)
+	rootPattern        = regexp.MustCompile(`\\sqrt(\[3\])?\{([^{}]*)\}`)
+	fractionPattern    = regexp.MustCompile(`\\[dt]?frac *(?:\{([^{}]*)\}|(\d)) *(?:\{([^{}]*)\}|(\d))`)
+	mixedNumberPattern = regexp.MustCompile(`(\d+) ?\\[dt]?frac\{(\d+)\}\{(\d+)\}`)
+
+	atomPattern          = regexp.MustCompile(`^(?:\d+(?:[.,]\d+)?|\pL)[²³]?$`)
+	punctuationUnescaper = strings.NewReplacer(`\%`, "%", `\$`, "$", `\,`, " ", `\;`, " ", `\!`, "", `{,}`, ",")
 	superscriptsByScript = map[string]string{"^{2}": "²", "^{3}": "³"}
 )
 
@@ -38,7 +39,7 @@ func convertLatex(text string) string {
 	if !strings.ContainsAny(text, `\${`) {
 		return text
 	}
-	text = escapedPunctuation.Replace(removeMathDelimiters(text))
+	text = punctuationUnescaper.Replace(removeMathDelimiters(text))
 	text = degreePattern.ReplaceAllString(text, "°")
 	text = replaceMatches(text, commandPattern, func(command match) (string, bool) {
 		symbol, isKnown := symbolsByCommand[command.groups[0][1:]]
@@ -48,6 +49,7 @@ func convertLatex(text string) string {
 		text = wrapperPattern.ReplaceAllString(text, "$1")
 		text = replaceMatches(text, scriptPattern, convertScript)
 		text = replaceMatches(text, rootPattern, convertRoot)
+		text = replaceMatches(text, mixedNumberPattern, convertMixedNumber)
 		text = replaceMatches(text, fractionPattern, convertFraction)
 	}
 	return text
@@ -57,7 +59,8 @@ func convertScript(script match) (string, bool) {
 	if superscript, isKnown := superscriptsByScript[script.groups[0]]; isKnown {
 		return superscript, true
 	}
-	return script.groups[1] + groupOperand(script.groups[2], script.after), true
+	operand := script.groups[2]
+	return script.groups[1] + parenthesizeIf(!atomPattern.MatchString(operand) || startsWithFactor(script.after), operand), true
 }
 
 func convertRoot(root match) (string, bool) {
@@ -65,38 +68,41 @@ func convertRoot(root match) (string, bool) {
 	if root.groups[1] != "" {
 		sign = "∛"
 	}
-	return sign + groupOperand(root.groups[2], root.after), true
+	return parenthesizeIf(startsWithFactor(root.after), sign+groupOperand(root.groups[2])), true
 }
 
-// convertFraction adds the parentheses that a slash needs and a fraction bar does not.
+func convertMixedNumber(number match) (string, bool) {
+	previous := getLastRune(number.before)
+	isWholePart := !unicode.IsDigit(previous) && !strings.ContainsRune(".,^_√", previous)
+	return groupRatio(number, number.groups[1]+" "+number.groups[2]+"/"+number.groups[3]), isWholePart
+}
+
 func convertFraction(fraction match) (string, bool) {
 	numerator, denominator := fraction.groups[1]+fraction.groups[2], fraction.groups[3]+fraction.groups[4]
-	ratio := groupOperand(numerator, "") + "/" + groupOperand(denominator, "")
-
-	previous := getLastRune(fraction.before)
-	precedingOperator := getLastRune(strings.TrimRight(fraction.before, " "))
-	// A colon divides in German and Ukrainian schools; after a word it ends a label.
-	followsColonOperator := colonOperatorPattern.MatchString(fraction.before[max(len(fraction.before)-4, 0):])
-	switch {
-	case unicode.IsDigit(previous) && integerRatioPattern.MatchString(ratio) && !startsWithFactor(fraction.after):
-		return " " + ratio, true // a mixed number
-	case strings.ContainsRune("÷/^√", precedingOperator), followsColonOperator,
-		endsWithOperand(fraction.before) && !isCJK(previous), startsWithFactor(fraction.after):
-		return "(" + ratio + ")", true
-	default:
-		return ratio, true
-	}
+	return groupRatio(fraction, groupOperand(numerator)+"/"+groupOperand(denominator)), true
 }
 
-var colonOperatorPattern = regexp.MustCompile(`[\d) ]: ?$`)
+// groupRatio adds the parentheses that a slash needs and a fraction bar does not: 6 ÷ (2/3), (1/2)x.
+func groupRatio(fraction match, ratio string) string {
+	precedingText := strings.TrimRight(fraction.before, " ")
+	dividend, hasColon := strings.CutSuffix(precedingText, ":")
+	// A colon divides in German and Ukrainian schools; directly after a word it ends a label.
+	followsOperator := strings.ContainsRune("÷/^√", getLastRune(precedingText)) || hasColon && !unicode.IsLetter(getLastRune(dividend))
+	followsFactor := endsWithOperand(fraction.before) && !isCJK(getLastRune(fraction.before))
+	return parenthesizeIf(followsOperator || followsFactor || startsWithFactor(fraction.after), ratio)
+}
 
-// groupOperand parenthesizes operand unless it is one number or letter that the following text cannot extend.
-func groupOperand(operand, following string) string {
+// groupOperand parenthesizes operand unless it is one number or one letter.
+func groupOperand(operand string) string {
 	operand = strings.TrimSpace(operand)
-	if atomPattern.MatchString(operand) && !startsWithFactor(following) {
-		return operand
+	return parenthesizeIf(!atomPattern.MatchString(operand), operand)
+}
+
+func parenthesizeIf(isNeeded bool, text string) string {
+	if isNeeded {
+		return "(" + text + ")"
 	}
-	return "(" + operand + ")"
+	return text
 }
 
 // startsWithFactor reports whether text continues the preceding term without an operator.

@@ -20,11 +20,14 @@ var (
 	// dashMarkerPattern matches a bullet before a word; before a number or a variable it is a sign.
 	dashMarkerPattern = regexp.MustCompile(`^[-*] +((?:\pL{3}|\p{Lo})[^=]*)$`)
 	operatorPattern   = regexp.MustCompile(`^(?:[+*/×÷·=<>]|[-−] )`)
+	wordPattern       = regexp.MustCompile(`\pL{2}|\p{Lo}`)
+	// wordStartPattern distinguishes "1.Pick" and "1.拾う" from "1.5 cups" and "(2)x".
+	wordStartPattern = regexp.MustCompile(`^(?:\p{Lu}\pL|\p{Lo}|[「『“])`)
 	// germanMonthPattern identifies a date such as "3. Oktober", which any plan may quote from a photo.
 	germanMonthPattern = regexp.MustCompile(`^(?:Jan(?:uar)?|Feb(?:ruar)?|März|Apr(?:il)?|Mai|Ju[nl]i|Aug(?:ust)?` +
 		`|Sept(?:ember)?|Okt(?:ober)?|Nov(?:ember)?|Dez(?:ember)?)\b`)
 	// exerciseLabelPattern captures the number in "Exercise 2a." in each supported language.
-	exerciseLabelPattern = regexp.MustCompile(`^(?i:exercises?|ejercicios?|вправа|завдання|aufgaben?|exercices?|問題?|练习|第|#|№)?` +
+	exerciseLabelPattern = regexp.MustCompile(`^(?i:exercises?|ejercicios?|вправа|завдання|aufgaben?|exercices?|問題?|练习|第|#|№|\()?` +
 		`\p{Zs}*(\d+(?:[.–-]\d+)*[a-z]?)[.):題题問]?$`)
 )
 
@@ -47,23 +50,21 @@ func removeListMarker(text string, language contract.Language, positions ...int)
 
 	isOrdinal := punctuation == "." &&
 		(germanMonthPattern.MatchString(remainder) || language == contract.LanguageDe && !slices.Contains(positions, number))
-	isExpression := operatorPattern.MatchString(remainder) || spacing == "" && remainder != "" && !startsWithWord(remainder)
-	isInlineList := slices.Contains(strings.Fields(remainder), strconv.Itoa(number+1)+punctuation) &&
-		!strings.HasSuffix(remainder, " "+strconv.Itoa(number+1)+punctuation)
+	isExpression := operatorPattern.MatchString(remainder) || spacing == "" && remainder != "" && !wordStartPattern.MatchString(remainder)
+	// The last field is excluded, because a sentence can end with a number.
+	fields := strings.Fields(remainder)
+	isInlineList := slices.Contains(fields[:max(len(fields)-1, 0)], strconv.Itoa(number+1)+punctuation)
 	if isOrdinal || isExpression || isInlineList {
 		return text
 	}
 	return remainder
 }
 
-var wordStartPattern = regexp.MustCompile(`^(?:\p{Lu}\pL|\p{Lo}|[「『“])`)
-
-// startsWithWord distinguishes "1.Pick" and "1.拾う" from "1.5 cups" and "(2)x".
-func startsWithWord(text string) bool {
-	return wordStartPattern.MatchString(text)
-}
-
 // normalizeGroup returns a recipe name, or an exercise number without the label that the app adds.
 func normalizeGroup(group string, language contract.Language) string {
-	return removeListMarker(exerciseLabelPattern.ReplaceAllString(normalizeLine(group), "$1"), language)
+	group = exerciseLabelPattern.ReplaceAllString(normalizeLine(group), "$1")
+	if name := removeListMarker(group, language); wordPattern.MatchString(name) {
+		return name
+	}
+	return group // the marker is the exercise number, as in "1. a)"
 }

@@ -17,7 +17,7 @@ var (
 	}
 	emphasisPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`\*([^\s*][^*\n]*)\*`),
-		regexp.MustCompile(`_([^\s_][^_\n]*)_`),
+		regexp.MustCompile(`_(\pL+|\p{Lu}[\pL ]+)_`), // not "_at, ca_", an exercise with gaps
 	}
 )
 
@@ -50,12 +50,17 @@ func unwrapSpan(span match) (string, bool) {
 }
 
 // unwrapEmphasis is stricter than unwrapSpan, because one asterisk between operands multiplies
-// them: 2 *x* 4, and 长*宽*高 in a script without spaces.
+// them: 2 *x* 4, |a|*|b|*|c|, and 长*宽*高 in a script without spaces.
 func unwrapEmphasis(span match) (string, bool) {
 	content, isSpan := unwrapSpan(span)
-	touchesOperands := endsWithOperand(span.before) && startsWithOperand(span.after)
-	isBetweenNumbers := unicode.IsDigit(getLastRune(strings.TrimRight(span.before, " "))) &&
-		unicode.IsDigit(getFirstRune(strings.TrimLeft(span.after, " ")))
-	isPartOfPower := strings.HasSuffix(span.before, "*") || strings.HasPrefix(span.after, "*")
-	return content, isSpan && !touchesOperands && !isBetweenNumbers && !isPartOfPower
+	previous, next := getLastRune(strings.TrimRight(span.before, " ")), getFirstRune(strings.TrimLeft(span.after, " "))
+	isBetweenOperands := (unicode.IsDigit(previous) || previous == ')') && (unicode.IsDigit(next) || next == '(')
+	return content, isSpan && isAtWordStart(span.before) && !isBetweenOperands && !strings.HasPrefix(span.after, "*")
+}
+
+// isAtWordStart reports whether precedingText ends where no operator can follow.
+func isAtWordStart(precedingText string) bool {
+	last := getLastRune(precedingText)
+	return precedingText == "" || unicode.In(last, unicode.White_Space, unicode.Ps, unicode.Quotation_Mark) ||
+		strings.ContainsRune("¡¿，。、：", last)
 }

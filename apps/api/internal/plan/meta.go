@@ -39,6 +39,7 @@ func (b *Builder) normalizeMeta(topic contract.Topic, raw contract.PlanMeta) *co
 		meta.Story = normalizeText(raw.Story)
 		meta.IsUncertain = raw.IsUncertain
 	case contract.TopicCook:
+		b.assignOnlyRecipe(raw.Recipes)
 		meta.Recipes = b.normalizeRecipes(raw.Recipes)
 	case contract.TopicHomework:
 		meta.IsAboveLevel = raw.IsAboveLevel
@@ -47,6 +48,19 @@ func (b *Builder) normalizeMeta(topic contract.Topic, raw contract.PlanMeta) *co
 		return nil
 	}
 	return &meta
+}
+
+// assignOnlyRecipe names the steps' only group after the only recipe, which is unambiguous even
+// when the model left the group empty or called it something else.
+func (b *Builder) assignOnlyRecipe(rawRecipes []contract.Recipe) {
+	if len(rawRecipes) != 1 || len(b.stepCountsByGroup) != 1 {
+		return
+	}
+	if name := normalizeGroup(rawRecipes[0].Name, b.language); name != "" {
+		for index := range b.steps {
+			b.steps[index].Group = &name
+		}
+	}
 }
 
 // normalizeRecipes keeps at most one recipe per group of steps, named exactly as the group is.
