@@ -1,0 +1,109 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { type Entitlement, isProActive } from '../domain/entitlement';
+import { DEFAULT_FREE_PLANS } from '../domain/quota';
+import { applyTimeout } from '../domain/timeout';
+import { type BillingFailure, classifyBillingError } from '../services/billing';
+import type { Services } from '../services/services';
+import {
+  readEntitlement,
+  readFreePlans,
+  writeEntitlement,
+  writeFreePlans,
+} from '../storage/accessRepository';
+
+const ENTITLEMENT_CHECK_TIMEOUT_MS = 2000;
+
+export type BillingOutcome =
+  'activated' | 'cancelled' | 'pending' | 'nothingToRestore' | BillingFailure;
+
+/** What the user may create: the Pro entitlement and the number of free plans. */
+export type AccessState = {
+  entitlement: Entitlement | null;
+  isPro: boolean;
+  freePlans: number;
+  loadAccess: () => Promise<void>;
+  /** Never rejects: the stored value stays in use. */
+  refreshFreePlans: () => Promise<void>;
+  /** Never rejects, and stops waiting for a slow store, whose late reply still applies. */
+  refreshEntitlement: () => Promise<void>;
+  purchasePackage: (packageId: string) => Promise<BillingOutcome>;
+  restorePurchases: () => Promise<BillingOutcome>;
+};
+
+export function createAccessStore({
+  api,
+  billing,
+}: Pick<Services, 'api' | 'billing'>): StoreApi<AccessState> {
+  return createStore<AccessState>((set, get) => {
+    function setEntitlement(entitlement: Entitlement | null): void {
+      set({ entitlement, isPro: isProActive(entitlement, new Date()) });
+    }
+
+    async function acceptEntitlement(reply: Entitlement): Promise<void> {
+      const entitlement = { ...reply, checkedAt: new Date().toISOString() };
+      setEntitlement(entitlement);
+      // A purchase stays valid when its cache cannot be written; the next check writes it again.
+      await Promise.allSettled([writeEntitlement(entitlement)]);
+    }
+
+    async function checkEntitlement(): Promise<void> {
+      const entitlementAtStart = get().entitlement;
+      const reply = await billing.getEntitlement();
+      // A purchase that finished during the check is newer than this reply.
+      if (get().entitlement === entitlementAtStart) await acceptEntitlement(reply);
+    }
+
+    async function fetchFreePlans(): Promise<void> {
+      const freePlans = await api.fetchFreePlans();
+      set({ freePlans });
+      await writeFreePlans(freePlans);
+    }
+
+    return {
+      entitlement: null,
+      isPro: false,
+      freePlans: DEFAULT_FREE_PLANS,
+
+      async loadAccess() {
+        const [entitlement, freePlans] = await Promise.all([readEntitlement(), readFreePlans()]);
+        setEntitlement(entitlement);
+        set({ freePlans });
+      },
+
+      async refreshFreePlans() {
+        await Promise.allSettled([fetchFreePlans()]);
+      },
+
+      async refreshEntitlement() {
+        try {
+          await applyTimeout(checkEntitlement(), ENTITLEMENT_CHECK_TIMEOUT_MS);
+        } catch {
+          // The cache keeps its `checkedAt` and may have expired since it was last evaluated.
+          setEntitlement(get().entitlement);
+        }
+      },
+
+      async purchasePackage(packageId) {
+        try {
+          const reply = await billing.purchase(packageId);
+          if (reply === 'cancelled') return 'cancelled';
+          await acceptEntitlement(reply);
+          return reply.isPro ? 'activated' : 'pending';
+        } catch (error) {
+          return classifyBillingError(error);
+        }
+      },
+
+      async restorePurchases() {
+        try {
+          const reply = await billing.restore();
+          await acceptEntitlement(reply);
+          return reply.isPro ? 'activated' : 'nothingToRestore';
+        } catch (error) {
+          return classifyBillingError(error);
+        }
+      },
+    };
+  });
+}
