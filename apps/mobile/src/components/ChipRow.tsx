@@ -1,0 +1,88 @@
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView } from 'react-native';
+
+import { Icon } from './Icon';
+import type { IconComponent } from './icons';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { radii, sizes, spacing } from '../theme/layout';
+import { createThemedStyles } from '../theme/useTheme';
+
+/** How much of the row stays in view to the left of a selected chip that is scrolled to. */
+const LEADING_SPACE = 120;
+
+type ChipRowProps<Value> = {
+  label: string;
+  options: { value: Value; label: string; icon?: IconComponent }[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+/** A single choice as a row of chips that scrolls from edge to edge of the screen. */
+export function ChipRow<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipRowProps<Value>): ReactNode {
+  const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToChip(event: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, event.nativeEvent.layout.x - LEADING_SPACE),
+      animated: false,
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'background' : 'text';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            onLayout={(event) => isSelected && scrollToChip(event)}
+            style={[styles.chip, isSelected && styles.selectedChip]}
+          >
+            {option.icon && <Icon icon={option.icon} color={color} size={18} />}
+            <Text variant="smallStrong" color={color}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedChip: { borderColor: colors.text, backgroundColor: colors.text },
+}));

@@ -1,0 +1,57 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBottomInset } from '../hooks/useBottomInset';
+import { sizes, spacing } from '../theme/layout';
+import { createThemedStyles } from '../theme/useTheme';
+
+type ContainerProps = { children: ReactNode };
+
+export function Screen({ children }: ContainerProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return <View style={[styles.screen, { paddingTop: insets.top }]}>{children}</View>;
+}
+
+export function ScreenHeader({ children }: ContainerProps): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.header}>{children}</View>;
+}
+
+/** Fills the space between header and footer, and scrolls when its content needs more. */
+export function ScreenBody({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.body, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+export function ScreenFooter({ children }: ContainerProps): ReactNode {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  return <View style={[styles.footer, { paddingBottom: bottomInset }]}>{children}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    minHeight: sizes.header,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
+  footer: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+}));

@@ -1,0 +1,1 @@
+export type PickerProps<Value> = { value: Value; onChange: (value: Value) => void };
