@@ -1,0 +1,91 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { DRAG_DELAY_MS, EditableStepRow } from './EditableStepRow';
+import { StepDialog } from './StepDialog';
+import { StepMenu } from './StepMenu';
+import { useStepEditor } from './useStepEditor';
+import { Button } from '../../components/Button';
+import { Plus } from '../../components/icons';
+import { useOverlay } from '../../components/overlay/OverlayProvider';
+import { Screen, ScreenFooter } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TitleBar } from '../../components/TitleBar';
+import type { Step } from '../../domain/plan';
+import type { RootScreenProps } from '../../navigation/routes';
+import { usePlan } from '../../state/usePlan';
+import { spacing } from '../../theme/layout';
+import { useToastCleanup } from '../shared/useToastCleanup';
+
+export function EditStepsScreen({ navigation, route }: RootScreenProps<'EditSteps'>): ReactNode {
+  const { t } = useTranslation();
+  const { showOverlay } = useOverlay();
+  const { planId, recipeName } = route.params;
+  const plan = usePlan(planId);
+  const editor = useStepEditor(plan, recipeName);
+  // Waiting for the long press keeps the list from taking the swipe-back gesture.
+  const [dragGesture] = useState(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20));
+  useToastCleanup();
+
+  function openStepDialog(step: Step): void {
+    showOverlay(
+      <StepDialog
+        title={t('editSteps.edit')}
+        step={step}
+        onSave={(wording) => editor.editStep(step, wording)}
+      />,
+    );
+  }
+
+  return (
+    <Screen>
+      <TitleBar title={t('editSteps.title')} onBack={() => navigation.goBack()} />
+      <ReorderableList
+        testID="step-editor"
+        data={editor.steps}
+        keyExtractor={(step) => step.id}
+        panGesture={dragGesture}
+        onReorder={({ from, to }) => editor.moveStep(from, to)}
+        contentContainerStyle={styles.list}
+        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          <>
+            <Text variant="heading">{recipeName ?? plan.title}</Text>
+            <Text variant="small" color="textSecondary">
+              {t('editSteps.hint')}
+            </Text>
+          </>
+        }
+        renderItem={({ item: step, index }) => (
+          <EditableStepRow
+            step={step}
+            stepNumber={index + 1}
+            onEdit={() => openStepDialog(step)}
+            onOpenMenu={() =>
+              showOverlay(
+                <StepMenu step={step} editor={editor} onEdit={() => openStepDialog(step)} />,
+              )
+            }
+          />
+        )}
+      />
+      <ScreenFooter>
+        <Button
+          icon={Plus}
+          label={t('editSteps.add')}
+          onPress={() =>
+            showOverlay(<StepDialog title={t('editSteps.add')} onSave={editor.addStep} />)
+          }
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter },
+  header: { gap: spacing.xs, paddingVertical: spacing.md },
+});

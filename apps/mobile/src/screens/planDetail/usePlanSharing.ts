@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatChecklist } from './formatChecklist';
+import type { Plan } from '../../domain/plan';
+import { useSystemActions } from '../shared/useSystemActions';
+
+/** Returns a function that opens the share sheet. The checklist's labels are in the plan's language. */
+export function usePlanSharing(plan: Plan): () => void {
+  const { i18n } = useTranslation();
+  const { shareText } = useSystemActions();
+  return () =>
+    shareText({ title: plan.title, message: formatChecklist(plan, i18n.getFixedT(plan.language)) });
+}

@@ -1,0 +1,57 @@
+import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
+import type { ScrollView, View } from 'react-native';
+
+import { spacing } from '../../theme/layout';
+import { useIsMotionReduced } from '../../theme/ReducedMotionProvider';
+
+type StepSelection = {
+  selectedStepId: string | null;
+  /** Selects a step, or returns to the overview when it is already selected. */
+  toggleSelection: (stepId: string) => void;
+  /** Selects a step and scrolls to its row. */
+  revealStep: (stepId: string) => void;
+  /** Clears the selection and scrolls to the top. */
+  showOverview: () => void;
+  scrollViewRef: RefObject<ScrollView | null>;
+  contentRef: RefObject<View | null>;
+  selectedRowRef: RefObject<View | null>;
+};
+
+export function useStepSelection(): StepSelection {
+  const animated = !useIsMotionReduced();
+  const [selection, setSelection] = useState<{ stepId: string; shouldScroll: boolean } | null>(
+    null,
+  );
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const selectedRowRef = useRef<View>(null);
+
+  // The row is measured after the render, because selecting it changes the height of other rows.
+  useEffect(() => {
+    if (!selection?.shouldScroll || !contentRef.current) return;
+    selectedRowRef.current?.measureLayout(contentRef.current, (_left, top) => {
+      scrollViewRef.current?.scrollTo({ y: top - spacing.sm, animated });
+    });
+  }, [animated, selection]);
+
+  const toggleSelection = useCallback((stepId: string) => {
+    setSelection((current) =>
+      current?.stepId === stepId ? null : { stepId, shouldScroll: false },
+    );
+  }, []);
+
+  const showOverview = useCallback(() => {
+    setSelection(null);
+    scrollViewRef.current?.scrollTo({ y: 0, animated });
+  }, [animated]);
+
+  return {
+    selectedStepId: selection?.stepId ?? null,
+    toggleSelection,
+    revealStep: (stepId) => setSelection({ stepId, shouldScroll: true }),
+    showOverview,
+    scrollViewRef,
+    contentRef,
+    selectedRowRef,
+  };
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { DataGroup } from './DataGroup';
+import { PreferencesGroup } from './PreferencesGroup';
+import { ProStatusCard } from './ProStatusCard';
+import { SubscriptionGroup } from './SubscriptionGroup';
+import { Screen, ScreenBody, ScreenHeader } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { Text } from '../../components/Text';
+import { useTabBarInset } from '../../hooks/useBottomInset';
+import type { TabScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/layout';
+
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
+  const tabBarInset = useTabBarInset();
+  return (
+    <Screen>
+      <ScreenHeader>
+        <Text role="heading" variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {t('tabs.Settings')}
+        </Text>
+      </ScreenHeader>
+      <ScreenBody contentContainerStyle={[styles.body, { paddingBottom: tabBarInset }]}>
+        <ProStatusCard onOpenPaywall={() => navigation.navigate('Paywall')} />
+        <SectionLabel>{t('settings.plansSection')}</SectionLabel>
+        <PreferencesGroup />
+        <SectionLabel>{t('settings.subscriptionSection')}</SectionLabel>
+        <SubscriptionGroup />
+        <SectionLabel>{t('settings.dataSection')}</SectionLabel>
+        <DataGroup onOpenPrivacy={() => navigation.navigate('Privacy')} />
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ body: { gap: spacing.sm } });
