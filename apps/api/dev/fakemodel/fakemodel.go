@@ -12,8 +12,8 @@ import (
 )
 
 const (
-	// TokenLength is the number of characters that count as one token.
-	TokenLength = 4
+	// tokenLength is the number of characters that count as one token.
+	tokenLength = 4
 	// InputTokens is the prompt size that every reply reports.
 	InputTokens = 2000
 )
@@ -34,7 +34,7 @@ func (r Reply) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	characters := []rune(r.Output)
 	chunkLength := max(len(characters), 1)
 	if r.IsTokenized {
-		chunkLength = TokenLength
+		chunkLength = tokenLength
 	}
 	// Absolute times keep timer latency from accumulating.
 	sendAt := time.Now().Add(r.FirstChunkDelay)
@@ -57,7 +57,7 @@ func (r Reply) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 
 // CountTokens returns the number of tokens that a reply reports for output.
 func CountTokens(output string) int {
-	return (len([]rune(output)) + TokenLength - 1) / TokenLength
+	return (len([]rune(output)) + tokenLength - 1) / tokenLength
 }
 
 // WriteOutput sends one chunk of output.

@@ -75,7 +75,7 @@ func (h *handlers) recordGeneration(c *gin.Context, startedAt time.Time, result 
 	h.Metrics.Generations.WithLabelValues(outcome).Inc()
 	h.Metrics.Tokens.WithLabelValues("input").Add(float64(usage.InputTokens))
 	h.Metrics.Tokens.WithLabelValues("output").Add(float64(usage.OutputTokens))
-	getLogEntry(c).add(slog.LevelInfo, "outcome", outcome, "input_tokens", usage.InputTokens, "output_tokens", usage.OutputTokens)
+	getLogEntry(c).addAttributes(slog.LevelInfo, "outcome", outcome, "input_tokens", usage.InputTokens, "output_tokens", usage.OutputTokens)
 
 	err := h.Repository.RecordGenerationResult(context.WithoutCancel(c.Request.Context()), startedAt, repository.GenerationResult{
 		IsFailure:    generationErr != nil && !errors.Is(generationErr, context.Canceled),
@@ -84,7 +84,7 @@ func (h *handlers) recordGeneration(c *gin.Context, startedAt time.Time, result 
 	})
 	if err != nil {
 		// The plan is already paid for, so it is delivered even when its statistics are lost.
-		getLogEntry(c).add(slog.LevelError, "usage_error", err.Error())
+		getLogEntry(c).addAttributes(slog.LevelError, "usage_error", err.Error())
 	}
 }
 

@@ -21,8 +21,8 @@ type logEntry struct {
 	attributes []any
 }
 
-// add appends key-value pairs and raises the line's level to at least level.
-func (e *logEntry) add(level slog.Level, attributes ...any) {
+// addAttributes appends key-value pairs and raises the line's level to at least level.
+func (e *logEntry) addAttributes(level slog.Level, attributes ...any) {
 	e.level = max(e.level, level)
 	e.attributes = append(e.attributes, attributes...)
 }
@@ -60,7 +60,7 @@ func recoverPanic(c *gin.Context) {
 		if runtimeErr, isRuntimeErr := value.(runtime.Error); isRuntimeErr {
 			err = fmt.Errorf("panic: %w", runtimeErr)
 		}
-		getLogEntry(c).add(slog.LevelError, "stack", string(debug.Stack()))
+		getLogEntry(c).addAttributes(slog.LevelError, "stack", string(debug.Stack()))
 		writeError(c, err)
 	}()
 	c.Next()

@@ -14,7 +14,10 @@ import (
 	"pinstep/api/internal/contract"
 )
 
-const eventStreamType = "text/event-stream"
+const (
+	eventStreamType   = "text/event-stream"
+	maxDiscardedBytes = 32 << 20
+)
 
 func writeJSON(c *gin.Context, status int, body any) {
 	c.Data(status, "application/json", mustMarshal(body))
@@ -38,7 +41,7 @@ func writeError(c *gin.Context, err error) {
 	if failure.status >= http.StatusInternalServerError {
 		level = slog.LevelError
 	}
-	getLogEntry(c).add(level, "error", err.Error())
+	getLogEntry(c).addAttributes(level, "error", err.Error())
 
 	body := contract.ErrorResponse{Error: contract.ErrorDetail{Code: failure.code, Message: failure.message}}
 	if c.Writer.Written() {
@@ -54,11 +57,11 @@ func writeError(c *gin.Context, err error) {
 // writeJSONAndClose replies at once, then discards the rest of the request body. Most HTTP clients
 // read the reply only after their upload: closing earlier would give them a reset connection instead.
 func writeJSONAndClose(c *gin.Context, status int, body any) {
-	_ = http.NewResponseController(c.Writer).EnableFullDuplex() // fails only on a test recorder
+	_ = http.NewResponseController(c.Writer).EnableFullDuplex() // supported by every net/http server
 	c.Header("Connection", "close")
 	writeJSON(c, status, body)
 	c.Writer.Flush()
-	_, _ = io.Copy(io.Discard, c.Request.Body) // REQUEST_READ_TIMEOUT bounds this
+	_, _ = io.CopyN(io.Discard, c.Request.Body, maxDiscardedBytes)
 }
 
 // mustMarshal encodes a contract type. The normalizer leaves no value that JSON cannot represent.

@@ -19,6 +19,8 @@ const (
 	maxIdleConnectionCount = 128
 	// connectTimeout leaves time for another attempt when a host drops packets.
 	connectTimeout = 5 * time.Second
+	// pingInterval detects a dead HTTP/2 connection, which all calls would otherwise keep sharing.
+	pingInterval = 15 * time.Second
 )
 
 // Options identify the endpoint and the model.
@@ -41,6 +43,7 @@ type Client struct {
 func NewClient(options Options) *Client {
 	transport := http.DefaultTransport.(*http.Transport).Clone()
 	transport.DialContext = (&net.Dialer{Timeout: connectTimeout}).DialContext
+	transport.HTTP2 = &http.HTTP2Config{SendPingTimeout: pingInterval}
 	transport.MaxIdleConns = maxIdleConnectionCount
 	transport.MaxIdleConnsPerHost = maxIdleConnectionCount
 	return &Client{

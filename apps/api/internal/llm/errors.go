@@ -69,13 +69,15 @@ func isTransient(err error) bool {
 	return isFailure && slices.Contains([]Cause{CauseConnection, CauseThrottled, CauseProviderFailure}, failure.Cause)
 }
 
-// newConnectionError keeps only socket and certificate errors: others from net/http quote the reply.
+// newConnectionError keeps only socket and TLS errors: others from net/http quote the reply.
 func newConnectionError(err error) *Error {
 	failure := &Error{Cause: CauseConnection}
 	if socketErr, isSocketErr := errors.AsType[*net.OpError](err); isSocketErr {
 		failure.detail = socketErr
 	} else if certificateErr, isCertificateErr := errors.AsType[*tls.CertificateVerificationError](err); isCertificateErr {
 		failure.detail = certificateErr
+	} else if errors.Is(err, http.ErrSchemeMismatch) {
+		failure.detail = http.ErrSchemeMismatch
 	}
 	return failure
 }

@@ -2,13 +2,14 @@ package llm
 
 import (
 	"context"
-	"encoding/base64"
 	"errors"
 	"net"
 	"net/http"
+	"slices"
 
 	"github.com/go-json-experiment/json"
 	"github.com/go-json-experiment/json/jsontext"
+	"github.com/segmentio/asm/base64"
 )
 
 const maxCompletionTokens = 8192
@@ -40,7 +41,11 @@ type object = map[string]any
 type jpegDataURL []byte
 
 func (d jpegDataURL) AppendText(buffer []byte) ([]byte, error) {
-	return base64.StdEncoding.AppendEncode(append(buffer, "data:image/jpeg;base64,"...), d), nil
+	buffer = append(buffer, "data:image/jpeg;base64,"...)
+	start, encodedLength := len(buffer), base64.StdEncoding.EncodedLen(len(d))
+	buffer = slices.Grow(buffer, encodedLength)[:start+encodedLength]
+	base64.StdEncoding.Encode(buffer[start:], d)
+	return buffer, nil
 }
 
 func (c *Client) buildHTTPRequest(ctx context.Context, request Request) (*http.Request, error) {

@@ -7,20 +7,31 @@ import (
 )
 
 var (
-	bracketMathPattern = regexp.MustCompile(`(?s)\\\( *(.*?) *\\\)|\\\[\s*(.*?)\s*\\\]|\$\$\s*([^$]*[\\=^+/\d][^$]*?|\pL)\s*\$\$`)
-	dollarMathPattern  = regexp.MustCompile(`\$((?:\\.|[^$\\\n])+)\$`)
+	// No content spans a second opening delimiter, which keeps the search linear.
+	bracketMathPatterns = []*regexp.Regexp{
+		regexp.MustCompile(`\\\(\s*((?:[^\\]|\\[^()])*?)\s*\\\)`),
+		regexp.MustCompile(`\\\[\s*((?:[^\\]|\\[^\[\]])*?)\s*\\\]`),
+		regexp.MustCompile(`\$\$\s*([^$]*[\\=^+/\d][^$]*?|\pL)\s*\$\$`),
+	}
+	// The first alternative skips an escaped dollar sign.
+	dollarMathPattern = regexp.MustCompile(`\\\$|\$((?:\\.|[^$\\\n])+)\$`)
 	// pricePattern matches the text between the dollar signs of "$5 (in US$)".
 	pricePattern = regexp.MustCompile(`^\d[^\\=^]*(?:[ (]\pL{2}|\p{Lo})[^\\=^]*$`)
 )
 
 func removeMathDelimiters(text string) string {
-	text = bracketMathPattern.ReplaceAllString(text, "$1$2$3")
+	for _, pattern := range bracketMathPatterns {
+		text = pattern.ReplaceAllString(text, "$1")
+	}
 	return replaceMatches(text, dollarMathPattern, unwrapDollarMath)
 }
 
 // unwrapDollarMath returns the content between two dollar signs, unless one is a currency sign.
 func unwrapDollarMath(span match) (string, bool) {
 	content := span.groups[1]
+	if content == "" {
+		return span.groups[0], true
+	}
 	hasLeadingSpace, hasTrailingSpace := strings.HasPrefix(content, " "), strings.HasSuffix(content, " ")
 	if hasLeadingSpace || hasTrailingSpace {
 		// "$ x + 1 $" is mathematics; "5 $ + 3 $" and "$ 5 + $ 3" are prices.
@@ -28,8 +39,7 @@ func unwrapDollarMath(span match) (string, bool) {
 			unicode.IsDigit(getFirstRune(strings.TrimLeft(span.after, " ")))
 		return strings.TrimSpace(content), hasLeadingSpace && hasTrailingSpace && !isPrice && strings.ContainsAny(content, `\=^+`)
 	}
-	previous := getLastRune(span.before)
-	isPrice := previous == '\\' || unicode.IsDigit(previous) || unicode.IsDigit(getFirstRune(span.after)) ||
+	isPrice := unicode.IsDigit(getLastRune(span.before)) || unicode.IsDigit(getFirstRune(span.after)) ||
 		strings.ContainsRune(",;)/", getFirstRune(content)) || strings.HasPrefix(content, ". ") ||
 		unicode.IsSpace(getLastRune(content)) || pricePattern.MatchString(content)
 	return content, !isPrice

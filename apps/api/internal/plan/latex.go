@@ -27,10 +27,13 @@ var (
 	scriptPattern      = regexp.MustCompile(`([\^_])\{([^{}]*)\}`)
 	rootPattern        = regexp.MustCompile(`\\sqrt(\[3\])?\{([^{}]*)\}`)
 	fractionPattern    = regexp.MustCompile(`\\[dt]?frac *(?:\{([^{}]*)\}|(\d)) *(?:\{([^{}]*)\}|(\d))`)
-	mixedNumberPattern = regexp.MustCompile(`(\d+) ?\\[dt]?frac\{(\d+)\}\{(\d+)\}`)
+	mixedNumberPattern = regexp.MustCompile(`(\d{1,9}) ?\\[dt]?frac\{(\d+)\}\{(\d+)\}`)
 
-	atomPattern          = regexp.MustCompile(`^(?:\d+(?:[.,]\d+)?|\pL)[²³]?$`)
-	punctuationUnescaper = strings.NewReplacer(`\%`, "%", `\$`, "$", `\,`, " ", `\;`, " ", `\!`, "", `{,}`, ",")
+	atomPattern         = regexp.MustCompile(`^(?:\d+(?:[.,]\d+)?|\pL)[²³]?$`)
+	punctuationReplacer = strings.NewReplacer(
+		`\%`, "%", `\$`, "$", `\{`, "{", `\}`, "}", `\*`, "*", `\_`, "_", `{,}`, ",",
+		`\ `, " ", `\,`, " ", `\;`, " ", `\!`, "", ` \text{ `, ` \text{`,
+	)
 	superscriptsByScript = map[string]string{"^{2}": "²", "^{3}": "³"}
 )
 
@@ -39,7 +42,7 @@ func convertLatex(text string) string {
 	if !strings.ContainsAny(text, `\${`) {
 		return text
 	}
-	text = punctuationUnescaper.Replace(removeMathDelimiters(text))
+	text = punctuationReplacer.Replace(removeMathDelimiters(text))
 	text = degreePattern.ReplaceAllString(text, "°")
 	text = replaceMatches(text, commandPattern, func(command match) (string, bool) {
 		symbol, isKnown := symbolsByCommand[command.groups[0][1:]]

@@ -36,6 +36,7 @@ func TestMarkdownIsRemoved(t *testing.T) {
 		"Solve for *x*.":                          "Solve for x.",
 		"So x = **5**":                            "So x = 5",
 		"**2 * 3** = 6":                           "2 * 3 = 6",
+		`2\*3\*4`:                                 "2*3*4",
 		"2*3 is *six*":                            "2*3 is six",
 		"x**2 is **nine**":                        "x**2 is nine",
 	})
@@ -79,6 +80,8 @@ func TestLatexBecomesPlainText(t *testing.T) {
 		`$\sqrt[3]{8}$`:                         "∛8",
 		`$90^\circ$ and $15\%$`:                 "90° and 15%",
 		`$\left(x - 1\right) \leq \boxed{4}$`:   "(x - 1) ≤ 4",
+		`$5\ \text{m}$, $180 \text{ km}$`:       "5 m, 180 km",
+		`$\{1, 2\}$`:                            "{1, 2}",
 		`$\frac12$`:                             "1/2",
 		`$0{,}5 \cdot 4$`:                       "0,5 · 4",
 		`$\$5 + \$3$`:                           "$5 + $3",
@@ -152,7 +155,7 @@ func BenchmarkNormalizeText(b *testing.B) {
 	for name, text := range map[string]string{
 		"plain":      "They lie to the right of the sticky notes. Put the tips up.",
 		"markup":     `**Add** $\frac{2}{3} + \frac{1}{4}$, then \(\sqrt{x^{2}}\).`,
-		"repetition": strings.Repeat("2*3**$4_", 16_000),
+		"repetition": strings.Repeat(`2*3**\$4_\[ \(a\)`, 2000),
 	} {
 		b.Run(name, func(b *testing.B) {
 			for b.Loop() {

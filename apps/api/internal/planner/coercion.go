@@ -3,6 +3,7 @@ package planner
 import (
 	"errors"
 	"math"
+	"regexp"
 	"strconv"
 	"strings"
 
@@ -15,16 +16,28 @@ var outputOptions = json.JoinOptions(
 	jsontext.AllowInvalidUTF8(true),
 	json.MatchCaseInsensitiveNames(true),
 	json.WithUnmarshalers(json.JoinUnmarshalers(
+		json.UnmarshalFromFunc(skipEmptyValue),
 		json.UnmarshalFromFunc(coerceString),
 		json.UnmarshalFunc(coerceInteger),
 		json.UnmarshalFunc(coerceCoordinates),
 	)),
 )
 
+var emptyValuePattern = regexp.MustCompile(`^[:,\s]*(?:""|\[\s*\]|\{\s*\}|false)`)
+
+// skipEmptyValue accepts an empty value of any type as absent, as in "care": "".
+// decoder must hold its whole input.
+func skipEmptyValue(decoder *jsontext.Decoder, _ any) error {
+	if !emptyValuePattern.Match(decoder.UnreadBuffer()) {
+		return errors.ErrUnsupported // selects the next unmarshaler
+	}
+	return decoder.SkipValue()
+}
+
 // coerceString accepts a number, as in "group": 2.
 func coerceString(decoder *jsontext.Decoder, target *string) error {
 	if decoder.PeekKind() != jsontext.KindNumber {
-		return errors.ErrUnsupported // selects the default behaviour
+		return errors.ErrUnsupported
 	}
 	value, err := decoder.ReadValue()
 	*target = string(value)

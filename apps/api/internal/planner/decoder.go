@@ -71,7 +71,7 @@ func (d *outputDecoder) decodeDocument(output io.Reader) error {
 		return err
 	}
 	// The finish reason and the usage follow the JSON.
-	_, err = io.Copy(io.Discard, document)
+	_, err = io.Copy(io.Discard, output)
 	return err
 }
 
@@ -87,6 +87,15 @@ func (d *outputDecoder) decodeElements(closingKind jsontext.Kind, decodeElement 
 	}
 	_, err := d.tokens.ReadToken()
 	return err
+}
+
+// decodeValue waits for the whole of the next value, then unmarshals it.
+func (d *outputDecoder) decodeValue(target any) error {
+	value, err := d.tokens.ReadValue()
+	if err != nil {
+		return err
+	}
+	return json.Unmarshal(value, target, outputOptions)
 }
 
 func (d *outputDecoder) decodeField() error {
@@ -105,17 +114,17 @@ func (d *outputDecoder) decodeField() error {
 	case name == "steps" && kind == jsontext.KindBeginArray:
 		return d.decodeElements(jsontext.KindEndArray, d.decodeStep)
 	case name == "steps":
-		// Only null passes: ignoring another type would report "nothing recognisable".
-		return json.UnmarshalDecode(d.tokens, new([]outputStep))
+		// Only an empty value passes: ignoring another type would report "nothing recognisable".
+		return d.decodeValue(new([]outputStep))
 	case name == "meta" && kind == jsontext.KindBeginObject:
-		return json.UnmarshalDecode(d.tokens, &d.meta)
+		return d.decodeValue(&d.meta)
 	default:
 		return d.tokens.SkipValue()
 	}
 }
 
 func (d *outputDecoder) decodeHeaderField(target *string) error {
-	if err := json.UnmarshalDecode(d.tokens, target); err != nil {
+	if err := d.decodeValue(target); err != nil {
 		return err
 	}
 	d.decodedHeaderFieldCount++
@@ -127,7 +136,7 @@ func (d *outputDecoder) decodeHeaderField(target *string) error {
 
 func (d *outputDecoder) decodeStep() error {
 	var decoded outputStep
-	if err := json.UnmarshalDecode(d.tokens, &decoded); err != nil {
+	if err := d.decodeValue(&decoded); err != nil {
 		return err
 	}
 	// A box under the other key follows another convention, so it is not used.

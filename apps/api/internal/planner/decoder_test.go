@@ -51,6 +51,7 @@ var equivalentOutputs = map[string]string{
 	"capitalized names":   strings.NewReplacer(`"steps"`, `"Steps"`, `"text"`, `"Text"`).Replace(testsupport.ModelOutput),
 	"null for absent":     strings.NewReplacer(`""`, "null", "[]", "null", "{}", "null").Replace(testsupport.ModelOutput),
 	"empty meta string":   editOutput(`"meta": {}`, `"meta": ""`),
+	"mistyped empties":    strings.NewReplacer(`""`, "[]", "{}", `{"care": "", "warning": false, "recipes": [{"allergens": ""}]}`).Replace(testsupport.ModelOutput),
 	"box given as ratios": editOutput("[100, 600, 300, 900]", "[0.1, 0.6, 0.3, 0.9]"),
 }
 

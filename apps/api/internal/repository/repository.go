@@ -9,6 +9,8 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -37,21 +39,22 @@ type Repository struct {
 
 // Open connects to databaseURL and applies pending migrations.
 func Open(ctx context.Context, databaseURL string) (*Repository, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		// The driver's error quotes the value, and cannot always find the password in it.
+		return nil, errors.New("DATABASE_URL: expected a PostgreSQL URL, such as postgres://user:password@host/pinstep")
+	}
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(disableSynchronousCommit))
+	pool.SetMaxOpenConns(maxConnectionCount)
+	pool.SetMaxIdleConns(maxConnectionCount)
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		Logger:                 logger.Discard, // the default logger prints parameter values
 		SkipDefaultTransaction: true,
 		DisableAutomaticPing:   true, // that ping has no timeout
 	})
 	if err != nil {
-		// The driver's error quotes the value, and cannot always find the password in it.
-		return nil, errors.New("DATABASE_URL: expected a PostgreSQL URL, such as postgres://user:password@host/pinstep")
+		return nil, errors.Join(err, pool.Close())
 	}
-	pool, err := db.DB()
-	if err != nil {
-		return nil, err
-	}
-	pool.SetMaxOpenConns(maxConnectionCount)
-	pool.SetMaxIdleConns(maxConnectionCount)
 
 	repository := &Repository{db: db, pool: pool}
 	if err := repository.applyMigrations(ctx); err != nil {
@@ -59,6 +62,14 @@ func Open(ctx context.Context, databaseURL string) (*Repository, error) {
 		return nil, fmt.Errorf("DATABASE_URL: %w", err)
 	}
 	return repository, nil
+}
+
+// disableSynchronousCommit keeps a burst of requests from timing out on a slow disk: all generations
+// update one row, whose lock would be held for each flush. In exchange, a crash of PostgreSQL
+// itself can lose the last second of counts.
+func disableSynchronousCommit(ctx context.Context, connection *pgx.Conn) error {
+	_, err := connection.Exec(ctx, "SET synchronous_commit = off")
+	return err
 }
 
 // Close closes all connections.

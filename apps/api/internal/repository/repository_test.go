@@ -11,6 +11,13 @@ import (
 	"pinstep/api/dev/testsupport"
 )
 
+func openTestRepository(t *testing.T) *Repository {
+	repo, err := Open(t.Context(), testsupport.CreateDatabase(t))
+	require.NoError(t, err)
+	t.Cleanup(repo.Close)
+	return repo
+}
+
 func TestReplicasCanMigrateAtTheSameTime(t *testing.T) {
 	databaseURL := testsupport.CreateDatabase(t)
 	var replicas sync.WaitGroup
@@ -31,10 +38,16 @@ func TestInvalidURLIsNamedAndNotQuoted(t *testing.T) {
 	assert.NotContains(t, err.Error(), "hunter2")
 }
 
+func TestCommitsDoNotWaitForTheDisk(t *testing.T) {
+	var actual string
+
+	require.NoError(t, openTestRepository(t).db.Raw("SHOW synchronous_commit").Scan(&actual).Error)
+
+	assert.Equal(t, "off", actual)
+}
+
 func TestUsageIsSummedPerDay(t *testing.T) {
-	repo, err := Open(t.Context(), testsupport.CreateDatabase(t))
-	require.NoError(t, err)
-	defer repo.Close()
+	repo := openTestRepository(t)
 	firstDay := time.Date(2030, time.March, 1, 0, 0, 0, 0, time.UTC)
 	secondDay := firstDay.AddDate(0, 0, 1)
 	for startedAt, result := range map[time.Time]GenerationResult{
