@@ -4,7 +4,6 @@ import (
 	"image/png"
 	"os"
 	"path/filepath"
-	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -19,7 +18,8 @@ import (
 	"pinstep/api/internal/planner"
 )
 
-var threeStepOutput = testsupport.OutputHeader + strings.Join(slices.Repeat([]string{testsupport.OutputFirstStep}, 2), ",") + testsupport.OutputRemainder
+var threeStepOutput = testsupport.OutputHeader +
+	testsupport.OutputFirstStep + "," + testsupport.OutputFirstStep + testsupport.OutputRemainder
 
 func loadTestSample(t *testing.T) Sample {
 	samples, err := LoadSamples(testsupport.CreateSampleDirectory(t))
@@ -66,7 +66,11 @@ func TestThreeTinyStepsAreOutOfRange(t *testing.T) {
 
 func TestComputeIoU(t *testing.T) {
 	square := contract.Region{W: 0.2, H: 0.2}
-	for other, expected := range map[contract.Region]float64{square: 1, {X: 0.1, W: 0.2, H: 0.2}: 1.0 / 3, {X: 0.5, Y: 0.5, W: 0.2, H: 0.2}: 0} {
+	for other, expected := range map[contract.Region]float64{
+		square:                           1,
+		{X: 0.1, W: 0.2, H: 0.2}:         1.0 / 3,
+		{X: 0.5, Y: 0.5, W: 0.2, H: 0.2}: 0,
+	} {
 		assert.InDelta(t, expected, computeIoU(square, other), 1e-9)
 	}
 }

@@ -81,7 +81,12 @@ func TestBase64VariantsGiveTheSamePhoto(t *testing.T) {
 	expected := testsupport.EncodeJPEG(t, 40, 30)
 	encoded := base64.StdEncoding.EncodeToString(expected)
 
-	for _, image := range []string{encoded, strings.TrimRight(encoded, "="), encoded[:76] + "\r\n" + encoded[76:] + "\n", "data:image/jpeg;base64," + encoded} {
+	for _, image := range []string{
+		encoded,
+		strings.TrimRight(encoded, "="),
+		encoded[:76] + "\r\n" + encoded[76:] + "\n",
+		"data:image/jpeg;base64," + encoded,
+	} {
 		require.Equal(t, http.StatusOK, server.PostBody(buildBodyWithField(t, "image", image), nil).Status)
 		assert.Equal(t, expected, (<-requests).JPEG)
 	}

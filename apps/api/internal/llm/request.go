@@ -49,7 +49,7 @@ func (d jpegDataURL) AppendText(buffer []byte) ([]byte, error) {
 }
 
 func (c *Client) buildHTTPRequest(ctx context.Context, request Request) (*http.Request, error) {
-	body, err := json.Marshal(c.buildBody(request))
+	body, err := json.Marshal(c.buildBody(request), json.Deterministic(true))
 	if err != nil {
 		return nil, err
 	}

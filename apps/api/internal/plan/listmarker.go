@@ -9,6 +9,8 @@ import (
 	"pinstep/api/internal/contract"
 )
 
+const equationLabel = `(?:[①-⑳]|[(（]\p{Nd}+[)）])`
+
 var (
 	// stepLabelPattern matches "Step 1:" in each supported language.
 	stepLabelPattern = regexp.MustCompile(`^(?i:(?:step|paso|крок|schritt|étape|ステップ|手順|步骤)\p{Zs}*[\p{Nd}一二三四五六七八九十]+` +
@@ -19,8 +21,10 @@ var (
 	symbolMarkerPattern = regexp.MustCompile(`^(?:[•①-⑳]|[-*] \[[ xX]\])\p{Zs}*`)
 	// dashMarkerPattern matches a bullet before a word; before a number or a variable it is a sign.
 	dashMarkerPattern = regexp.MustCompile(`^[-*] +((?:\pL{3}|\p{Lo})[^=]*)$`)
-	operatorPattern   = regexp.MustCompile(`^(?:[+*/×÷·=<>]|[-−] )`)
-	wordPattern       = regexp.MustCompile(`\pL{2}|\p{Lo}`)
+	// referencePattern matches text that starts by naming an equation: "(1) and (2) give x", "①を②に代入".
+	referencePattern = regexp.MustCompile(`^` + equationLabel + `(?:[をとのにはがでよ式和与的+×]|.*` + equationLabel + `)`)
+	operatorPattern  = regexp.MustCompile(`^(?:[+*/×÷·=<>]|[-−] )`)
+	wordPattern      = regexp.MustCompile(`\pL{2}|\p{Lo}`)
 	// wordStartPattern distinguishes "1.Pick" and "1.拾う" from "1.5 cups" and "(2)x".
 	wordStartPattern = regexp.MustCompile(`^(?:\p{Lu}\pL|\p{Lo}|[「『“])`)
 	// germanMonthPattern identifies a date such as "3. Oktober", which any plan may quote from a photo.
@@ -36,6 +40,9 @@ var (
 // German writes ordinals like list numbers ("2. Schublade leeren"), so there "N." is a marker only
 // when N is one of positions, the item's 1-based positions in the lists that contain it.
 func removeListMarker(text string, language contract.Language, positions ...int) string {
+	if referencePattern.MatchString(text) {
+		return text
+	}
 	text = symbolMarkerPattern.ReplaceAllString(text, "")
 	text = dashMarkerPattern.ReplaceAllString(text, "$1")
 	text = stepLabelPattern.ReplaceAllString(text, "")

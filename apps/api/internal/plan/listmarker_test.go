@@ -39,7 +39,7 @@ func TestLeadingNumberThatIsContentIsKept(t *testing.T) {
 	for _, input := range []string{
 		"1.5 cups of rice", "1,5 l Wasser", "１．５カップ", "3 eggs", "10:30 meeting", "1937. It opened", "3. Oktober: send the report",
 		"(1) + (2) gives x", "(2)x = 4", "(2)(3) = 6", "1、2、3を足す", "- 5 + 3", "-x + 3", "- x + 3", "Step 2 metres back", "Step 1.5 m back",
-		"1. 3 + 4 2. 5 + 6",
+		"1. 3 + 4 2. 5 + 6", "(1) and (2) give x", "①を②に代入", "(1)の答えを使う", "①式两边乘2",
 	} {
 		assert.Equal(t, input, removeListMarker(input, contract.LanguageEn))
 	}

@@ -67,7 +67,9 @@ func TestNegativeDurationIsAbsent(t *testing.T) {
 }
 
 func TestIngredientsAreNormalized(t *testing.T) {
-	actual := buildRecipes(t, contract.Recipe{Name: "Omelette", Ingredients: []contract.Ingredient{{Name: "- **Salt**", IsAssumed: true}, {Name: " "}}})
+	ingredients := []contract.Ingredient{{Name: "- **Salt**", IsAssumed: true}, {Name: " "}}
+
+	actual := buildRecipes(t, contract.Recipe{Name: "Omelette", Ingredients: ingredients})
 
 	assert.Equal(t, []contract.Ingredient{{Name: "Salt", IsAssumed: true}}, actual[0].Ingredients)
 }

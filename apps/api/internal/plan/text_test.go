@@ -139,7 +139,10 @@ func TestOneBackslashInJSONGivesTheSameTextAsTwo(t *testing.T) {
 }
 
 func TestLineBreaksAreUnchanged(t *testing.T) {
-	assertUnchangedTexts(t, "3x = 15\nx = 5", "First.\n\nSecond.", "d) 4\ne) 5", "d = 4\ne = 5", "Use both:\neq 1: x = 2", "It\nequals 5", "1. Add\n2. Divide")
+	assertUnchangedTexts(t,
+		"3x = 15\nx = 5", "First.\n\nSecond.", "d) 4\ne) 5", "d = 4\ne = 5",
+		"Use both:\neq 1: x = 2", "It\nequals 5", "1. Add\n2. Divide",
+	)
 }
 
 func TestControlCharactersAndOuterSpaceAreRemoved(t *testing.T) {

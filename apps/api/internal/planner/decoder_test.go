@@ -41,17 +41,18 @@ func editOutput(original, replacement string) string {
 }
 
 var equivalentOutputs = map[string]string{
-	"code fence":          "```json\n" + testsupport.ModelOutput + "\n```",
-	"sentences":           "Here is the {plan}: " + testsupport.ModelOutput + " Enjoy!",
-	"Japanese sentence":   "プランはこちらです：" + testsupport.ModelOutput,
-	"think block":         `<think>Perhaps {"topic": "cook"}?</think>` + testsupport.ModelOutput,
-	"byte order mark":     "\uFEFF" + editOutput("{", "{\n  "),
-	"topic last":          strings.Replace(editOutput(`"topic": "tidy", `, ""), `"meta": {}`, `"topic": "tidy"`, 1),
-	"unknown field":       editOutput("{", `{"thoughts": {"steps": [1]}, `),
-	"capitalized names":   strings.NewReplacer(`"steps"`, `"Steps"`, `"text"`, `"Text"`).Replace(testsupport.ModelOutput),
-	"null for absent":     strings.NewReplacer(`""`, "null", "[]", "null", "{}", "null").Replace(testsupport.ModelOutput),
-	"empty meta string":   editOutput(`"meta": {}`, `"meta": ""`),
-	"mistyped empties":    strings.NewReplacer(`""`, "[]", "{}", `{"care": "", "warning": false, "recipes": [{"allergens": ""}]}`).Replace(testsupport.ModelOutput),
+	"code fence":        "```json\n" + testsupport.ModelOutput + "\n```",
+	"sentences":         "Here is the {plan}: " + testsupport.ModelOutput + " Enjoy!",
+	"Japanese sentence": "プランはこちらです：" + testsupport.ModelOutput,
+	"think block":       `<think>Perhaps {"topic": "cook"}?</think>` + testsupport.ModelOutput,
+	"byte order mark":   "\uFEFF" + editOutput("{", "{\n  "),
+	"topic last":        strings.Replace(editOutput(`"topic": "tidy", `, ""), `"meta": {}`, `"topic": "tidy"`, 1),
+	"unknown field":     editOutput("{", `{"thoughts": {"steps": [1]}, `),
+	"capitalized names": strings.NewReplacer(`"steps"`, `"Steps"`, `"text"`, `"Text"`).Replace(testsupport.ModelOutput),
+	"null for absent":   strings.NewReplacer(`""`, "null", "[]", "null", "{}", "null").Replace(testsupport.ModelOutput),
+	"empty meta string": editOutput(`"meta": {}`, `"meta": ""`),
+	"mistyped empties": strings.NewReplacer(`""`, "[]", "{}", `{"care": "", "warning": false, "recipes": [{"allergens": ""}]}`).
+		Replace(testsupport.ModelOutput),
 	"box given as ratios": editOutput("[100, 600, 300, 900]", "[0.1, 0.6, 0.3, 0.9]"),
 }
 
@@ -108,7 +109,9 @@ func TestFailureAfterCompleteJSONIsStillAFailure(t *testing.T) {
 }
 
 func TestUnusableBoxGivesANullRegion(t *testing.T) {
-	for _, box := range []string{"[100, 600, 300]", "[1, 2, 3, 4, 5]", "[100, null, 300, 900]", `"top left"`, `{"x": 1}`, "[1e999, 0, 5, 5]", "[0, 0, 0, 0]"} {
+	for _, box := range []string{
+		"[100, 600, 300]", "[1, 2, 3, 4, 5]", "[100, null, 300, 900]", `"top left"`, `{"x": 1}`, "[1e999, 0, 5, 5]", "[0, 0, 0, 0]",
+	} {
 		actual := decodeText(editOutput("[100, 600, 300, 900]", box))
 
 		require.NoError(t, actual.err)

@@ -30,7 +30,12 @@ func startDatabaseProxy(t *testing.T) *databaseProxy {
 	require.NoError(t, err)
 	t.Cleanup(func() { listener.Close() })
 
-	proxyURL := url.URL{Scheme: "postgres", User: url.UserPassword(database.User, database.Password), Host: listener.Addr().String(), Path: database.Database}
+	proxyURL := url.URL{
+		Scheme: "postgres",
+		User:   url.UserPassword(database.User, database.Password),
+		Host:   listener.Addr().String(),
+		Path:   database.Database,
+	}
 	proxy := &databaseProxy{url: proxyURL.String()}
 	go func() {
 		for client, err := listener.Accept(); err == nil; client, err = listener.Accept() {
