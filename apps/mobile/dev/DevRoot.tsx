@@ -7,6 +7,7 @@ import { App } from '../src/App';
 import { PhoneFrame } from './browser/PhoneFrame';
 import { createDevServices } from './devServices';
 import { DevMenuButton } from './menu/DevMenuButton';
+import { ToastProvider } from '../src/components/feedback/ToastProvider';
 import { OverlayProvider } from '../src/components/overlay/OverlayProvider';
 import { LanguageProvider } from '../src/i18n/LanguageProvider';
 
@@ -28,13 +29,15 @@ function AppWithDevMenu(): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <LanguageProvider setting="en">
-          <OverlayProvider>
-            <App key={launchCount} services={services} />
-            <DevMenuButton
-              services={services}
-              onRestart={() => setLaunchCount((count) => count + 1)}
-            />
-          </OverlayProvider>
+          <ToastProvider>
+            <OverlayProvider>
+              <App key={launchCount} services={services} />
+              <DevMenuButton
+                services={services}
+                onRestart={() => setLaunchCount((count) => count + 1)}
+              />
+            </OverlayProvider>
+          </ToastProvider>
         </LanguageProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

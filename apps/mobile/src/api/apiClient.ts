@@ -43,15 +43,15 @@ export function createApiClient(apiUrl: string): ApiClient {
     },
 
     async generatePlan(request, { signal, onPreview }) {
-      const connection = new AbortController();
-      if (signal.aborted) connection.abort();
-      signal.addEventListener('abort', () => connection.abort());
+      const abortController = new AbortController();
+      if (signal.aborted) abortController.abort();
+      signal.addEventListener('abort', () => abortController.abort());
       try {
-        const plan = requestPlan(request, { signal: connection.signal, onPreview });
+        const plan = requestPlan(request, { signal: abortController.signal, onPreview });
         return await applyTimeout(plan, GENERATION_TIMEOUT_MS);
       } catch (error) {
         // Closing the connection makes the server stop the model.
-        connection.abort();
+        abortController.abort();
         if (error instanceof ApiError) throw error;
         throw new ApiError(error instanceof TimeoutError ? 'timeout' : 'network', { cause: error });
       }

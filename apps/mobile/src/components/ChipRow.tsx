@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { Icon } from './Icon';
 import type { IconComponent } from './icons';
@@ -36,42 +36,40 @@ export function ChipRow<Value extends string>({
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const color = isSelected ? 'background' : 'text';
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            onLayout={(event) => isSelected && scrollToChip(event)}
-            style={[styles.chip, isSelected && styles.selectedChip]}
-          >
-            {option.icon && <Icon icon={option.icon} color={color} size={18} />}
-            <Text variant="smallStrong" color={color}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+    <View role="radiogroup" aria-label={label}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          const color = isSelected ? 'background' : 'text';
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-label={option.label}
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              onLayout={(event) => isSelected && scrollToChip(event)}
+              style={[styles.chip, isSelected && styles.selectedChip]}
+            >
+              {option.icon && <Icon icon={option.icon} color={color} size={18} />}
+              <Text variant="smallStrong" color={color}>
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexGrow: 0, flexShrink: 0 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   chip: {
     flexDirection: 'row',

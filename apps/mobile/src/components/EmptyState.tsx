@@ -12,6 +12,7 @@ import { Text } from './Text';
 
 type EmptyStateProps = {
   face: MascotFace;
+  hasMascotCircle?: boolean;
   title: string;
   message: string;
   /** The buttons that lead out of this state. */
@@ -19,7 +20,13 @@ type EmptyStateProps = {
 };
 
 /** Fills an area that has nothing to show, or that failed to load. */
-export function EmptyState({ face, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  face,
+  hasMascotCircle = false,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactNode {
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
   useAnnouncement(title);
@@ -27,7 +34,7 @@ export function EmptyState({ face, title, message, children }: EmptyStateProps):
     <ScreenBody contentContainerStyle={styles.content}>
       <View
         style={
-          face !== 'error' && [
+          hasMascotCircle && [
             styles.mascotCircle,
             { padding: isCompact ? spacing.lg : spacing.xxl },
           ]

@@ -3,7 +3,9 @@ import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useIsSettled } from '../hooks/useIsSettled';
 import { sizes, spacing } from '../theme/layout';
+import { durationsMs } from '../theme/motion';
 import { createThemedStyles } from '../theme/useTheme';
 
 type ContainerProps = { children: ReactNode };
@@ -28,16 +30,36 @@ export function ScreenBody({
   return (
     <ScrollView
       alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.body, contentContainerStyle]}
       {...props}
     />
   );
 }
 
-export function ScreenFooter({ children }: ContainerProps): ReactNode {
+type ScreenFooterProps = ContainerProps & {
+  /**
+   * Names what the buttons currently do. Taps are ignored briefly after it changes, so that the
+   * second tap of a double tap does not hit the button that replaced the first.
+   */
+  actionKey?: string;
+};
+
+export function ScreenFooter({ actionKey, children }: ScreenFooterProps): ReactNode {
+  const isInteractive = useIsSettled(actionKey, durationsMs.doubleTap);
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  return <View style={[styles.footer, { paddingBottom: bottomInset }]}>{children}</View>;
+  return (
+    <View
+      style={[
+        styles.footer,
+        { paddingBottom: bottomInset },
+        !isInteractive && styles.nonInteractive,
+      ]}
+    >
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -53,5 +75,6 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   body: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
+  nonInteractive: { pointerEvents: 'box-only' },
   footer: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
 }));

@@ -1,19 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, type ActivityIndicatorProps } from 'react-native';
+import { ActivityIndicator, type ActivityIndicatorProps, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../theme/useTheme';
 
-export function Spinner(props: Pick<ActivityIndicatorProps, 'size' | 'style'>): ReactNode {
+export function Spinner({
+  size,
+  style,
+}: Pick<ActivityIndicatorProps, 'size' | 'style'>): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  // The native indicator ignores `aria-label`, so a view carries it.
   return (
-    <ActivityIndicator
+    <View
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      color={colors.accent}
-      {...props}
-    />
+      style={[styles.container, style]}
+    >
+      <ActivityIndicator size={size} color={colors.accent} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { justifyContent: 'center' } });

@@ -9,7 +9,7 @@ type Interval = { start: number; length: number };
 /** Relative to the scale at which the photo fills the viewport. */
 const MAX_ZOOM = 3;
 /** Room for half a marker and a gap, in points. */
-const MARKER_MARGIN = 22;
+const MARKER_MARGIN = { x: 24, y: 19 };
 /** A selected region takes at most this share of the height, so that its surroundings show. */
 const MAX_REGION_HEIGHT_SHARE = 0.8;
 const PHOTO_CENTER: Region = { x: 0.5, y: 0.5, w: 0, h: 0 };
@@ -33,10 +33,10 @@ export function frameRegion(photo: Size, viewport: Viewport, region: Region): Re
 /** Returns the part of the viewport in which a marker's centre may lie. */
 function getMarkerBounds({ width, height, topInset, bottomInset }: Viewport): Rect {
   return {
-    x: MARKER_MARGIN,
-    y: topInset + MARKER_MARGIN,
-    width: Math.max(1, width - 2 * MARKER_MARGIN),
-    height: Math.max(1, height - topInset - bottomInset - 2 * MARKER_MARGIN),
+    x: MARKER_MARGIN.x,
+    y: topInset + MARKER_MARGIN.y,
+    width: Math.max(1, width - 2 * MARKER_MARGIN.x),
+    height: Math.max(1, height - topInset - bottomInset - 2 * MARKER_MARGIN.y),
   };
 }
 

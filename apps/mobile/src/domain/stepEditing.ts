@@ -5,10 +5,10 @@ import { recomputeStatus } from './progress';
 export const MAX_STEP_TEXT_LENGTH = 500;
 export const MAX_STEP_DETAIL_LENGTH = 4000;
 
-export type StepWording = Pick<Step, 'text' | 'detail'>;
+export type StepTextFields = Pick<Step, 'text' | 'detail'>;
 
-export function editStep(plan: Plan, stepId: string, wording: StepWording, now: Date): Plan {
-  const steps = plan.steps.map((step) => (step.id === stepId ? { ...step, ...wording } : step));
+export function editStep(plan: Plan, stepId: string, textFields: StepTextFields, now: Date): Plan {
+  const steps = plan.steps.map((step) => (step.id === stepId ? { ...step, ...textFields } : step));
   return replaceSteps(plan, steps, now);
 }
 

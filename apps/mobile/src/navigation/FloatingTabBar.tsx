@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import type { TabRoutes } from './routes';
 import { Card } from '../components/Card';
@@ -32,7 +33,8 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={name}
-            role="tab"
+            // VoiceOver announces no role for `tab`.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-label={t(`tabs.${name}`)}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

@@ -41,6 +41,8 @@ function DeviceCameraPreview({
     async takePhoto(): Promise<string> {
       if (!cameraViewRef.current) throw new Error('takePhoto needs a mounted CameraView');
       const picture = await cameraViewRef.current.takePictureAsync();
+      // iOS resolves without a file when the disk is full.
+      if (!picture.uri) throw new Error('takePictureAsync resolved without a uri');
       return picture.uri;
     },
   }));

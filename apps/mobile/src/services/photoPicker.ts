@@ -6,8 +6,8 @@ export async function pickPhotoUri(): Promise<string | null> {
   return result.assets?.[0]?.uri ?? null;
 }
 
-/** Returns the photo that the user picked while Android had destroyed the app's activity. */
+/** Returns a readable photo that the user picked while Android had destroyed the app's activity. */
 export async function getPendingPhotoUri(): Promise<string | null> {
-  const result = await getPendingResultAsync();
+  const result = await getPendingResultAsync().catch(() => null);
   return result && 'assets' in result ? (result.assets?.[0]?.uri ?? null) : null;
 }

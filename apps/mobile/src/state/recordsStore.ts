@@ -15,7 +15,7 @@ import type { TopicHint } from '../domain/topic';
 import { getPhotoUri, type PhotoStore } from '../services/photoStore';
 import * as repository from '../storage/recordRepository';
 
-/** Small enough that validating one batch does not hold up a tap. */
+/** Bounds how long the validation of one batch blocks the JavaScript thread. */
 const LOAD_BATCH_SIZE = 25;
 
 /** Must be pure: it runs for the screen first and again for the write. */
@@ -53,7 +53,7 @@ export function createRecordsStore({
     return record;
   }
 
-  async function eraseRecord(recordId: string): Promise<void> {
+  async function deleteStoredRecord(recordId: string): Promise<void> {
     await repository.deleteRecord(recordId);
     storedRecords.delete(recordId);
     photoStore.deletePhoto(getPhotoUri(recordId));
@@ -170,12 +170,12 @@ export function createRecordsStore({
         });
       },
 
-      deleteRecord: (recordId) => enqueueWrite(() => eraseRecord(recordId)),
+      deleteRecord: (recordId) => enqueueWrite(() => deleteStoredRecord(recordId)),
 
       deleteAllRecords: () =>
         enqueueWrite(async () => {
           const { recordIds } = await repository.listRecords();
-          for (const recordId of recordIds) await eraseRecord(recordId);
+          for (const recordId of recordIds) await deleteStoredRecord(recordId);
           set({ unreadableCount: 0 });
         }),
     };

@@ -1,4 +1,11 @@
-export const durationsMs = { press: 120, exit: 160, enter: 260, zoom: 350, sweep: 1800 };
+export const durationsMs = {
+  press: 120,
+  exit: 160,
+  enter: 260,
+  zoom: 350,
+  doubleTap: 350,
+  sweep: 1800,
+};
 
 export const PRESSED_SCALE = 0.97;
 export const PRESSED_OPACITY = 0.7;

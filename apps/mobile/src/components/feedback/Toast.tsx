@@ -17,7 +17,7 @@ import { Text } from '../Text';
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 10_000;
 
-/** `top` is clear of the keyboard and the tab bar, `aboveButtons` of a screen's footer. */
+/** `top` is clear of the keyboard, and `aboveButtons` of the tab bar and of a screen's footer. */
 export type ToastPlacement = 'top' | 'aboveButtons' | 'bottom';
 
 export type ToastContent = {
@@ -33,7 +33,7 @@ export function Toast({
   message,
   face,
   announcement = message,
-  placement = 'top',
+  placement = 'aboveButtons',
   action,
   onHide,
 }: ToastContent & { onHide: () => void }): ReactNode {
@@ -42,7 +42,7 @@ export function Toast({
   const bottom = useBottomInset();
   const positions = {
     top: { top },
-    aboveButtons: { bottom: bottom + sizes.button + spacing.sm },
+    aboveButtons: { bottom: bottom + sizes.tabBar },
     bottom: { bottom },
   };
   useAnnouncement(announcement);
@@ -60,7 +60,7 @@ export function Toast({
   return (
     <Animated.View
       exiting={FadeOut.duration(durationsMs.exit)}
-      style={[styles.container, positions[placement], !action && styles.untouchable]}
+      style={[styles.container, positions[placement], !action && styles.nonInteractive]}
     >
       <Entering role="status" style={styles.toast}>
         <Mascot face={face} size={44} />
@@ -77,7 +77,7 @@ export function Toast({
 
 const useStyles = createThemedStyles((colors) => ({
   container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,8 +1,9 @@
 import { Fragment, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { createRequiredContext } from '../../hooks/createRequiredContext';
 import { useKeyedState } from '../../hooks/useKeyedState';
+import { useToast } from '../feedback/ToastProvider';
 
 type OverlayActions = {
   /** Shows a dialog or a sheet above every screen, in place of the current one. */
@@ -16,10 +17,19 @@ export { useOverlay };
 
 /** Overlays are plain views: navigating while a native `Modal` closes can freeze iOS. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
+  const { hideToast } = useToast();
   const [overlay, setOverlay] = useKeyedState<ReactNode>();
   const actions = useMemo<OverlayActions>(
-    () => ({ showOverlay: setOverlay, closeOverlay: () => setOverlay(null) }),
-    [setOverlay],
+    () => ({
+      showOverlay(content) {
+        // Either would cover the overlay's buttons.
+        Keyboard.dismiss();
+        hideToast();
+        setOverlay(content);
+      },
+      closeOverlay: () => setOverlay(null),
+    }),
+    [hideToast, setOverlay],
   );
 
   return (

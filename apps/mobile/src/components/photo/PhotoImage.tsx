@@ -6,11 +6,13 @@ type PhotoImageProps = Omit<ImageProps, 'source' | 'style' | 'cachePolicy'> & { 
 
 /** Fills its parent with one of the user's photos. */
 export function PhotoImage({ uri, ...props }: PhotoImageProps): ReactNode {
-  // A copy in the disk cache would outlive a deleted plan.
   return (
     <Image
       source={{ uri }}
+      // A copy in the disk cache would outlive a deleted plan.
       cachePolicy="memory"
+      // Without this, iOS decodes the whole file before it scales it to the view.
+      enforceEarlyResizing={props.allowDownscaling ?? true}
       accessibilityIgnoresInvertColors
       style={StyleSheet.absoluteFill}
       {...props}

@@ -32,6 +32,7 @@ export function PhotoMarker({ marker, photoRect, zIndex, onPress }: PhotoMarkerP
     <Animated.View aria-hidden={!onPress} style={[styles.marker, { zIndex }, positionStyle]}>
       {onPress ? (
         <Touchable
+          testID="marker"
           role="button"
           aria-label={t('photo.marker', { stepNumber: marker.stepNumber })}
           onPress={() => onPress(marker.stepId)}

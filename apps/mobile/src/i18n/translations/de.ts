@@ -18,7 +18,7 @@ export const de: Translation<'one' | 'other'> = {
     discard: 'Verwerfen',
     keepEditing: 'Weiter bearbeiten',
   },
-  tabs: { Capture: 'Kamera', Library: 'Sammlung', Settings: 'Optionen' },
+  tabs: { Capture: 'Kamera', Library: 'Sammlung', Settings: 'Einstellungen' },
   topics: {
     auto: 'Automatik',
     tidy: 'Aufräumen',

@@ -7,7 +7,7 @@ import { MediaImage } from '../../components/icons';
 import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
 
-/** Takes the preview's place when the camera cannot be used, and offers the picker instead. */
+/** Replaces the preview when the camera cannot be used, and offers the picker instead. */
 export function CameraFallback({
   onChoosePhoto,
   children,

@@ -5,7 +5,7 @@ import { subscribeToForeground } from '../../services/appLifecycle';
 import type { CameraPermission } from '../../services/camera';
 import { useServices } from '../../state/StoresProvider';
 
-/** `permission` is null until it is first read. The user can change it while the app is away. */
+/** `permission` is null until it is first read. It is read again on focus and on foreground. */
 export function useCameraPermission(): {
   permission: CameraPermission | null;
   requestPermission: () => void;

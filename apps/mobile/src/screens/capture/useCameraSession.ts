@@ -12,6 +12,9 @@ import { classifyWriteError } from '../../storage/writeFailure';
 /** On Android a capture can stay pending forever. */
 const CAPTURE_TIMEOUT_MS = 10_000;
 
+/** Android reports no error for a camera that another app holds; it never becomes ready. */
+const START_TIMEOUT_MS = 10_000;
+
 type CameraStatus = 'starting' | 'ready' | 'failed';
 
 type CameraSession = {
@@ -32,6 +35,14 @@ export function useCameraSession(onPhoto: (uri: string) => void): CameraSession 
 
   // The preview unmounts when Capture loses focus, and reports that it is ready once per mount.
   useFocusEffect(useCallback(() => () => setStatus('starting'), []));
+
+  useFocusEffect(
+    useCallback(() => {
+      if (status !== 'starting') return undefined;
+      const timer = setTimeout(() => setStatus('failed'), START_TIMEOUT_MS);
+      return () => clearTimeout(timer);
+    }, [status]),
+  );
 
   async function capturePhoto(): Promise<void> {
     const capture = cameraRef.current?.takePhoto();

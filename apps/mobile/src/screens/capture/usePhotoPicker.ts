@@ -14,7 +14,7 @@ export function usePhotoPicker(onPhoto: (uri: string) => void): () => void {
   const { runExclusively } = useExclusiveAction();
 
   const handlePendingPhoto = useEffectEvent((uri: string | null) => {
-    // Temporary files that an earlier launch left can go once none of them is the pending photo.
+    // The pending photo is a temporary file too, so the cache is cleared only when there is none.
     if (uri === null) photoStore.clearTemporaryFiles();
     else onPhoto(uri);
   });

@@ -27,7 +27,7 @@ export function EditStepsScreen({ navigation, route }: RootScreenProps<'EditStep
   const plan = usePlan(planId);
   const editor = useStepEditor(plan, recipeName);
   // Waiting for the long press keeps the list from taking the swipe-back gesture.
-  const [dragGesture] = useState(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20));
+  const [dragGesture] = useState(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 60));
   useToastCleanup();
 
   function openStepDialog(step: Step): void {
@@ -35,7 +35,7 @@ export function EditStepsScreen({ navigation, route }: RootScreenProps<'EditStep
       <StepDialog
         title={t('editSteps.edit')}
         step={step}
-        onSave={(wording) => editor.editStep(step, wording)}
+        onSave={(textFields) => editor.editStep(step, textFields)}
       />,
     );
   }

@@ -7,15 +7,15 @@ import { TextField } from '../../components/TextField';
 import {
   MAX_STEP_DETAIL_LENGTH,
   MAX_STEP_TEXT_LENGTH,
-  type StepWording,
+  type StepTextFields,
 } from '../../domain/stepEditing';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useWriteGuard } from '../shared/useWriteGuard';
 
 type StepDialogProps = {
   title: string;
-  step?: StepWording;
-  onSave: (wording: StepWording) => Promise<unknown>;
+  step?: StepTextFields;
+  onSave: (textFields: StepTextFields) => Promise<unknown>;
 };
 
 /** Stays open when the write fails, so that the typed text is not lost. */

@@ -9,7 +9,7 @@ import {
   insertStep,
   moveStep,
   removeStep,
-  type StepWording,
+  type StepTextFields,
 } from '../../domain/stepEditing';
 import { announceMessage } from '../../hooks/useAnnouncement';
 import { useRecordsStore } from '../../state/StoresProvider';
@@ -18,8 +18,8 @@ import { useWriteGuard } from '../shared/useWriteGuard';
 export type StepEditor = {
   /** The steps being edited. The indexes of `moveStep` refer to this list. */
   steps: Step[];
-  addStep: (wording: StepWording) => Promise<unknown>;
-  editStep: (step: Step, wording: StepWording) => Promise<unknown>;
+  addStep: (textFields: StepTextFields) => Promise<unknown>;
+  editStep: (step: Step, textFields: StepTextFields) => Promise<unknown>;
   moveStep: (fromIndex: number, toIndex: number) => void;
   deleteStep: (step: Step) => void;
 };
@@ -39,7 +39,6 @@ export function useStepEditor(plan: Plan, recipeName: string | null): StepEditor
     showToast({
       face: 'default',
       message: t('editSteps.deleted'),
-      placement: 'aboveButtons',
       action: {
         label: t('editSteps.undo'),
         onPress: () => void guardWrite(saveInsertion(deletedStep)),
@@ -50,14 +49,14 @@ export function useStepEditor(plan: Plan, recipeName: string | null): StepEditor
   return {
     steps,
 
-    addStep(wording) {
+    addStep(textFields) {
       const order = Math.max(...steps.map((step) => step.order)) + 1;
-      const content = { ...wording, group: recipeName, region: null, cheer: '' };
+      const content = { ...textFields, group: recipeName, region: null, cheer: '' };
       return saveInsertion(createStep(content, { id: randomUUID(), planId: plan.id, order }));
     },
 
-    editStep: (step, wording) =>
-      updatePlan(plan.id, (current, now) => editStep(current, step.id, wording, now)),
+    editStep: (step, textFields) =>
+      updatePlan(plan.id, (current, now) => editStep(current, step.id, textFields, now)),
 
     moveStep(fromIndex, toIndex) {
       const step = steps[fromIndex];

@@ -53,7 +53,7 @@ export function FocusScreen({ navigation, route }: RootScreenProps<'Focus'>): Re
         <FocusedStep topic={plan.topic} step={step} stepNumber={stepNumber} />
         <UpNext step={nextStep} />
       </ScreenBody>
-      <ScreenFooter>
+      <ScreenFooter actionKey={step.id}>
         <ButtonRow
           secondary={
             <Button

@@ -17,6 +17,7 @@ export function DraftRow({ drafts }: { drafts: Draft[] }): ReactNode {
       <SectionHeading section="drafts" recordCount={drafts.length} />
       <FlatList
         horizontal
+        keyboardShouldPersistTaps="handled"
         data={drafts}
         keyExtractor={(draft) => draft.id}
         renderItem={({ item: draft }) => <DraftTile draft={draft} />}

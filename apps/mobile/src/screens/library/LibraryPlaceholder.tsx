@@ -37,6 +37,7 @@ export function LibraryPlaceholder({
     return (
       <EmptyState
         face="default"
+        hasMascotCircle
         title={t('library.emptyTitle')}
         message={t('library.emptyMessage')}
       >
@@ -48,6 +49,7 @@ export function LibraryPlaceholder({
   return (
     <EmptyState
       face="quiet"
+      hasMascotCircle
       title={t(`library.noMatch.${criterion}.title`)}
       message={t(`library.noMatch.${criterion}.message`, { query })}
     >

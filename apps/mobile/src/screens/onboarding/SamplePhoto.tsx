@@ -14,7 +14,9 @@ const CALLOUTS = ['paper', 'mug', 'headphones'] as const;
 /** Shows the idea of the app before the user has a plan of their own. */
 export function SamplePhoto(): ReactNode {
   const { t } = useTranslation();
-  const aspectRatio = useIsCompactLayout() ? 2 : 1.3;
+  const isCompact = useIsCompactLayout();
+  const aspectRatio = isCompact ? 2.2 : 1.3;
+  const callouts = isCompact ? CALLOUTS.slice(0, 1) : CALLOUTS;
   return (
     <View
       accessible
@@ -23,7 +25,7 @@ export function SamplePhoto(): ReactNode {
       style={[styles.frame, { aspectRatio }]}
     >
       <Image source={deskImage} style={StyleSheet.absoluteFill} />
-      {CALLOUTS.map((callout, index) => (
+      {callouts.map((callout, index) => (
         <View key={callout} style={[styles.callout, styles[callout]]}>
           <View style={styles.dot}>
             <Text variant="captionBold" allowFontScaling={false} style={styles.number}>
@@ -53,8 +55,8 @@ const styles = StyleSheet.create({
     boxShadow: shadows.marker,
   },
   paper: { left: '28%', top: '69%' },
-  mug: { right: '3%', top: '30%' },
-  headphones: { left: '3%', top: '6%' },
+  mug: { right: '3%', top: '17%' },
+  headphones: { left: '3%', top: '11%' },
   dot: {
     width: 24,
     height: 24,

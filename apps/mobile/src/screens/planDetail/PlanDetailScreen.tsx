@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { CompletionCard } from './CompletionCard';
 import { PlanHeader } from './PlanHeader';
-import { PlanIntroduction } from './PlanIntroduction';
+import { PlanIntroduction, PlanSummary } from './PlanIntroduction';
 import { PlanMenu } from './PlanMenu';
 import { PlanPhoto } from './PlanPhoto';
 import { RecipeCarousel } from './RecipeCarousel';
@@ -60,9 +60,12 @@ export function PlanDetailScreen({ navigation, route }: RootScreenProps<'PlanDet
     );
   }
 
-  const header = (
-    <PlanHeader plan={plan} onFocus={() => navigation.navigate('Focus', { planId })} />
-  );
+  function openFocus(): void {
+    showOverview();
+    navigation.navigate('Focus', { planId });
+  }
+
+  const header = <PlanHeader plan={plan} onFocus={openFocus} />;
   const isHeaderFixed = !isCompact && plan.title.length <= MAX_FIXED_TITLE_LENGTH;
 
   return (
@@ -107,6 +110,7 @@ export function PlanDetailScreen({ navigation, route }: RootScreenProps<'PlanDet
               onSelect={toggleSelection}
               onToggle={toggleStep}
             />
+            {plan.topic === 'cook' && <PlanSummary plan={plan} />}
           </View>
         </ScreenBody>
       </View>

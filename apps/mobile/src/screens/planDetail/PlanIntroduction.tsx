@@ -15,7 +15,8 @@ export function PlanIntroduction({ plan }: { plan: Plan }): ReactNode {
   const placeName = plan.topic === 'place' ? formatSubjectName(meta, t) : undefined;
   const hasPlantCard =
     plan.topic === 'plant' && Boolean(meta.species ?? meta.condition ?? meta.care);
-  const hasSummary = plan.summary !== '' && !meta.condition && !meta.story;
+  // A Cook summary lists the food in view and follows the method.
+  const hasSummary = plan.topic !== 'cook' && !meta.condition && !meta.story;
 
   return (
     <>
@@ -23,16 +24,21 @@ export function PlanIntroduction({ plan }: { plan: Plan }): ReactNode {
         <Text variant="heading">{placeName}</Text>
       )}
       {Boolean(meta.story) && <Text color="textSecondary">{meta.story}</Text>}
-      {hasSummary && (
-        <Text variant="small" color="textSecondary">
-          {plan.summary}
-        </Text>
-      )}
+      {hasSummary && <PlanSummary plan={plan} />}
       {hasPlantCard && <PlantCard meta={meta} />}
       {meta.isAboveLevel === true && (
         <Banner tone="blue" icon={InfoCircle} message={t('homework.aboveLevel')} />
       )}
       {Boolean(meta.warning) && <Banner tone="warning" message={meta.warning} />}
     </>
+  );
+}
+
+export function PlanSummary({ plan }: { plan: Plan }): ReactNode {
+  if (plan.summary === '') return null;
+  return (
+    <Text variant="small" color="textSecondary">
+      {plan.summary}
+    </Text>
   );
 }

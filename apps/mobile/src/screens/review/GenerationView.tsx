@@ -34,7 +34,7 @@ export function GenerationView({ photo, progress, onCancel }: GenerationViewProp
         </PinnedPhoto>
         <StreamedSteps steps={steps} isSaving={isSaving} />
       </ScreenBody>
-      <ScreenFooter>
+      <ScreenFooter actionKey="generation">
         <Button
           variant="secondary"
           label={t('common.cancel')}

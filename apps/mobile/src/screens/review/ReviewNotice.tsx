@@ -17,7 +17,7 @@ type ReviewNoticeProps = {
   onSaveForLater: () => void;
 };
 
-/** Says what stands in the way of Make plan, and otherwise where the photo will go. */
+/** Shows the offline banner, else the failure banner, else the quota banner and the privacy note. */
 export function ReviewNotice({ failure, isOffline, onSaveForLater }: ReviewNoticeProps): ReactNode {
   const { t } = useTranslation();
   const quota = useQuota();
@@ -32,12 +32,12 @@ export function ReviewNotice({ failure, isOffline, onSaveForLater }: ReviewNotic
 
   if (failure) {
     const hasAdvice = failure === 'diskFull' || failure === 'unreadablePhoto';
-    const reassurance = quota ? t('failures.photoAndQuotaKept') : t('failures.photoKept');
+    const photoKeptMessage = quota ? t('failures.photoAndQuotaKept') : t('failures.photoKept');
     return (
       <AlertBanner
         tone="danger"
         title={t(`failures.titles.${failure}`)}
-        message={hasAdvice ? t(`failures.${failure}Advice`) : reassurance}
+        message={hasAdvice ? t(`failures.${failure}Advice`) : photoKeptMessage}
       />
     );
   }

@@ -88,25 +88,25 @@ export function ReviewScreen({ navigation, route }: RootScreenProps<'Review'>): 
           </View>
         )}
       </ScreenBody>
-      <ScreenFooter>
-        <ButtonRow
-          secondary={
-            <Button
-              variant={hasPhoto ? 'secondary' : 'primary'}
-              label={t('review.retake')}
-              onPress={retakePhoto}
-            />
-          }
-          primary={
-            <Button
-              icon={failedGeneration ? Refresh : Sparks}
-              label={failedGeneration ? t('common.retry') : t('review.makePlan')}
-              isDisabled={!hasPhoto || isWaitingForNetwork}
-              isBusy={generation.status === 'preparing'}
-              onPress={startGeneration}
-            />
-          }
-        />
+      <ScreenFooter actionKey="review">
+        {hasPhoto ? (
+          <ButtonRow
+            secondary={
+              <Button variant="secondary" label={t('review.retake')} onPress={retakePhoto} />
+            }
+            primary={
+              <Button
+                icon={failedGeneration ? Refresh : Sparks}
+                label={failedGeneration ? t('common.retry') : t('review.makePlan')}
+                isDisabled={isWaitingForNetwork}
+                isBusy={generation.status === 'preparing'}
+                onPress={startGeneration}
+              />
+            }
+          />
+        ) : (
+          <Button label={t('review.retake')} onPress={retakePhoto} />
+        )}
       </ScreenFooter>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Entering } from '../../components/Entering';
 import { ListGroup } from '../../components/ListGroup';
@@ -9,11 +9,10 @@ import { StepBadge } from '../../components/StepBadge';
 import { Text } from '../../components/Text';
 import type { StepContent } from '../../domain/plan';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { spacing } from '../../theme/layout';
+import { radii, spacing } from '../../theme/layout';
+import { createThemedStyles } from '../../theme/useTheme';
 
-const ROW_HEIGHT = 46;
-
-/** The newest steps and a status line. The full height is reserved, so the photo does not move. */
+/** The newest steps and a status line. Skeleton rows keep the height, so the photo does not move. */
 export function StreamedSteps({
   steps,
   isSaving,
@@ -22,6 +21,7 @@ export function StreamedSteps({
   isSaving: boolean;
 }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const visibleCount = useIsCompactLayout() ? 2 : 3;
   const visibleSteps = steps
     .map((step, index) => ({ step, stepNumber: index + 1 }))
@@ -32,33 +32,38 @@ export function StreamedSteps({
       : t('review.writingStep', { stepNumber: steps.length + 1 });
 
   return (
-    <View style={{ minHeight: (visibleCount + 1) * (ROW_HEIGHT + 1) + 1 }}>
-      <ListGroup>
-        {visibleSteps.map(({ step, stepNumber }) => (
-          <Entering key={stepNumber} style={styles.row}>
-            <StepBadge
-              stepNumber={stepNumber}
-              hasRegion={step.region !== null}
-              isHighlighted={stepNumber === steps.length}
-            />
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.text}>
-              {step.text}
-            </Text>
-          </Entering>
-        ))}
-        <View style={styles.row}>
-          <Spinner style={styles.spinner} />
-          <Text color="textMuted" style={styles.text}>
-            {isSaving ? t('review.saving') : writingStatus}
+    <ListGroup>
+      {visibleSteps.map(({ step, stepNumber }) => (
+        <Entering key={stepNumber} style={styles.row}>
+          <StepBadge
+            stepNumber={stepNumber}
+            hasRegion={step.region !== null}
+            isHighlighted={stepNumber === steps.length}
+          />
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.text}>
+            {step.text}
           </Text>
+        </Entering>
+      ))}
+      <View style={styles.row}>
+        <Spinner style={styles.badgeSlot} />
+        <Text color="textMuted" style={styles.text}>
+          {isSaving ? t('review.saving') : writingStatus}
+        </Text>
+      </View>
+      {Array.from({ length: visibleCount - visibleSteps.length }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <View style={[styles.skeleton, styles.badgeSlot]} />
+          <View style={[styles.skeleton, styles.text]} />
         </View>
-      </ListGroup>
-    </View>
+      ))}
+    </ListGroup>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: ROW_HEIGHT },
-  spinner: { width: 46 },
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 46 },
+  badgeSlot: { width: 46 },
   text: { flex: 1 },
-});
+  skeleton: { height: 14, borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
+}));

@@ -20,7 +20,7 @@ export function useWriteGuard(): WriteGuard {
     (write, onSaved) =>
       write.then(onSaved, (error: unknown) => {
         const failure = classifyWriteError(error, photoStore.getAvailableBytes());
-        showToast({ face: 'error', message: t(`failures.titles.${failure}`) });
+        showToast({ face: 'error', placement: 'top', message: t(`failures.titles.${failure}`) });
       }),
     [photoStore, showToast, t],
   );
