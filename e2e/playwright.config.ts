@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-import { getLaunchOptions, getWebServers, ROOT_DIRECTORY } from './support/environment';
+import { APP_PORT, getLaunchOptions, getWebServers, ROOT_DIRECTORY } from './support/environment';
 import type { PhoneOptions } from './support/fixtures';
 
 const LARGE_PHONE = {

@@ -63,6 +63,9 @@ test('menu, dialogs and step editor', async ({ app }) => {
   await app.getButton(app.t('editSteps.add')).click();
   await app.getButton(app.t('form.save')).click();
   await saveScreenshot(app, 'editor-invalid-step');
+  await app.page.getByRole('textbox').first().fill('Dust the lamp');
+  await app.page.getByTestId('backdrop').click({ position: { x: 5, y: 5 } });
+  await saveScreenshot(app, 'editor-discard');
 });
 
 for (const topic of ['cook', 'whiteboard', 'plant', 'homework', 'place'] as const) {

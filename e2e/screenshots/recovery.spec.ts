@@ -1,3 +1,4 @@
+import { buildPlan } from '../../apps/mobile/test/support/builders';
 import { test } from '../support/fixtures';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -11,6 +12,32 @@ test('failed read at launch', async ({ app, page }) => {
   await page.goto('/');
   await app.getButton(app.t('common.retry')).waitFor();
   await saveScreenshot(app, 'recovery-read-failure');
+});
+
+test('full disk', async ({ app, page }) => {
+  await app.launch();
+  await app.takePhoto();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('ENOSPC');
+    };
+  });
+  await app.getButton(app.t('review.makePlan')).click();
+  await page.getByRole('alert').waitFor();
+  await saveScreenshot(app, 'recovery-full-disk');
+});
+
+test('missing photo', async ({ app, page }) => {
+  const plan = buildPlan();
+  await page.addInitScript(
+    (json) => localStorage.setItem('plan:plan-1', json),
+    JSON.stringify({ schemaVersion: 1, record: plan }),
+  );
+  await app.launch();
+  await app.openTab('Library');
+  await saveScreenshot(app, 'recovery-missing-thumbnail');
+  await page.getByRole('button', { name: plan.title }).click();
+  await saveScreenshot(app, 'recovery-missing-photo');
 });
 
 test('render error', async ({ app }) => {

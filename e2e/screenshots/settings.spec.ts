@@ -17,6 +17,14 @@ test('settings', async ({ app, page }) => {
   await saveScreenshot(app, 'settings-privacy');
 });
 
+test('paywall of a build without billing', async ({ app }) => {
+  await app.launch();
+  await app.setDevMode('Billing', 'absent');
+  await app.openTab('Settings');
+  await app.getButton(app.t('settings.getPro')).click();
+  await saveScreenshot(app, 'paywall-absent');
+});
+
 test('paywall', async ({ app, page }) => {
   await app.launch({ plansCreated: 3 });
   await app.setDevMode('Billing', 'unreachable');

@@ -1,9 +1,21 @@
 import { addDays } from 'date-fns/addDays';
 
 import type { Entitlement } from '../src/domain/entitlement';
-import { type Billing, type BillingPackage, PurchaseRefusedError } from '../src/services/billing';
+import {
+  type Billing,
+  type BillingPackage,
+  BillingUnavailableError,
+  PurchaseRefusedError,
+} from '../src/services/billing';
 
-export const BILLING_MODES = ['succeed', 'cancel', 'slow', 'unreachable', 'refuse'] as const;
+export const BILLING_MODES = [
+  'succeed',
+  'cancel',
+  'slow',
+  'unreachable',
+  'refuse',
+  'absent',
+] as const;
 export type BillingMode = (typeof BILLING_MODES)[number];
 
 export const SLOW_BILLING_DELAY_MS = 5000;
@@ -26,6 +38,7 @@ export function createFakeBilling(): FakeBilling {
   let installationProductId: string | null = null;
 
   async function contactStore(): Promise<void> {
+    if (mode === 'absent') throw new BillingUnavailableError('billing mode is "absent"');
     if (mode === 'unreachable') throw new Error('billing mode is "unreachable"');
     if (mode === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_BILLING_DELAY_MS));
   }

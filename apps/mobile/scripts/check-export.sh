@@ -12,7 +12,7 @@ EXPO_OFFLINE=1 EXPO_PUBLIC_API_URL=https://api.example.com npx expo export "${ex
 
 for platform in ios android; do
   source_map=$(ls dist/_expo/static/js/"$platform"/*.map)
-  sources=$(node -p "JSON.parse(fs.readFileSync('$source_map')).sources.join('\n')")
+  sources=$(node -p "JSON.parse(fs.readFileSync('$source_map')).sources.join('\n')" | tr -d '\0')
   if ! grep -q 'apps/mobile/src/App.tsx$' <<<"$sources"; then
     echo "the $platform source map does not list the app's files" >&2
     exit 1

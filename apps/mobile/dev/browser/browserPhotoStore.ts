@@ -10,7 +10,7 @@ export async function openBrowserPhotoStore(): Promise<PhotoStore> {
   );
 
   function resolveUri(photoUri: string): string {
-    return objectUrls.get(photoUri) ?? `blob:missing/${photoUri}`;
+    return objectUrls.get(photoUri) ?? `blob:${window.location.origin}/missing`;
   }
 
   return {

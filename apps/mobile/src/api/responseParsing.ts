@@ -17,6 +17,7 @@ const FAILURE_BY_ERROR_CODE: Record<ErrorCode, ApiFailure> = {
   model_error: 'server',
   unavailable: 'unavailable',
   model_timeout: 'timeout',
+  internal_error: 'server',
 };
 
 // A long title, an invalid region and surplus steps break the contract, but the app repairs them

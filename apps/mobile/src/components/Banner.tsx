@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 100,
     flexShrink: 1,
-    flexBasis: 150,
+    flexBasis: 130,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -10,8 +10,8 @@ type Interval = { start: number; length: number };
 const MAX_ZOOM = 3;
 /** Room for half a marker and a gap, in points. */
 const MARKER_MARGIN = { x: 24, y: 19 };
-/** A selected region takes at most this share of the height, so that its surroundings show. */
-const MAX_REGION_HEIGHT_SHARE = 0.8;
+/** In points. In a taller viewport the rest of the height shows the region's surroundings. */
+const MAX_REGION_HEIGHT = 230;
 const PHOTO_CENTER: Region = { x: 0.5, y: 0.5, w: 0, h: 0 };
 
 /** Fills the viewport with the photo, zooming out only as far as the markers of `regions` need. */
@@ -25,7 +25,10 @@ export function frameOverview(photo: Size, viewport: Viewport, regions: Region[]
 /** Zooms to `region`, keeping its outline and corner marker clear of the controls. */
 export function frameRegion(photo: Size, viewport: Viewport, region: Region): Rect {
   const { width, height } = getMarkerBounds(viewport);
-  const fitScale = getFitScale(photo, region, { width, height: height * MAX_REGION_HEIGHT_SHARE });
+  const fitScale = getFitScale(photo, region, {
+    width,
+    height: Math.min(height, MAX_REGION_HEIGHT),
+  });
   const scale = Math.min(getFillScale(photo, viewport) * MAX_ZOOM, fitScale);
   return positionPhoto(photo, scale, region, viewport);
 }

@@ -46,6 +46,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={styles.label}
               maxFontSizeMultiplier={maxFontScales.constrained}
             >
               {t(`tabs.${name}`)}
@@ -68,6 +69,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     boxShadow: shadows.floating,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  // Tabs are equally wide unless a translated label needs more than this.
+  label: { minWidth: 64, textAlign: 'center' },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
   selectedTab: { backgroundColor: colors.accentSoft },
 }));

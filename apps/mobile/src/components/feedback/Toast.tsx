@@ -17,7 +17,7 @@ import { Text } from '../Text';
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 10_000;
 
-/** `top` is clear of the keyboard, and `aboveButtons` of the tab bar and of a screen's footer. */
+/** `top` is clear of the keyboard and the shutter, `aboveButtons` of the tab bar and a footer. */
 export type ToastPlacement = 'top' | 'aboveButtons' | 'bottom';
 
 export type ToastContent = {

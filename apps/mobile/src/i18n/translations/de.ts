@@ -95,7 +95,7 @@ export const de: Translation<'one' | 'other'> = {
     title: 'Passt das so?',
     photo: 'Dein Foto',
     rotate: 'Foto drehen',
-    retake: 'Neu',
+    retake: 'Neues Foto',
     makePlan: 'Plan erstellen',
     privacyNote:
       'Dein Foto geht an ein KI-Modell, das den Plan schreibt. Unser Server speichert es nicht.',

@@ -55,6 +55,7 @@ export function useCameraSession(onPhoto: (uri: string) => void): CameraSession 
       const isDiskFull = classifyWriteError(error, photoStore.getAvailableBytes()) === 'diskFull';
       showToast({
         face: 'error',
+        placement: 'top',
         message: t(isDiskFull ? 'failures.titles.diskFull' : 'capture.captureFailed'),
       });
     }

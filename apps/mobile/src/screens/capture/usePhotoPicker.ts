@@ -28,7 +28,7 @@ export function usePhotoPicker(onPhoto: (uri: string) => void): () => void {
       const uri = await pickPhotoUri();
       if (uri !== null) onPhoto(uri);
     } catch {
-      showToast({ face: 'error', message: t('failures.titles.unreadablePhoto') });
+      showToast({ face: 'error', placement: 'top', message: t('failures.titles.unreadablePhoto') });
     }
   }
 

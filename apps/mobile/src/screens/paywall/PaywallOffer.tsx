@@ -29,7 +29,7 @@ export function PaywallOffer({
         <Text role="heading" variant={isCompact ? 'title' : 'display'} align="center">
           {t('paywall.title')}
         </Text>
-        <Text color="textSecondary" align="center">
+        <Text variant={isCompact ? 'small' : 'body'} color="textSecondary" align="center">
           {hasUsedQuota
             ? t('paywall.quotaUsed', { count: quota.freePlans })
             : t('paywall.subtitle')}

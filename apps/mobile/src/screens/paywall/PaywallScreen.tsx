@@ -89,5 +89,5 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
 
 const styles = StyleSheet.create({
   restore: { flexShrink: 1, marginRight: -spacing.md },
-  spinner: { minHeight: 280 },
+  spinner: { flexGrow: 3, minHeight: 168 },
 });

@@ -39,16 +39,9 @@ export function PlanDetailScreen({ navigation, route }: RootScreenProps<'PlanDet
   const recipeName = viewedRecipe?.name ?? null;
   const steps = getRecipeSteps(plan, recipeName);
 
-  const {
-    selectedStepId,
-    toggleSelection,
-    revealStep,
-    showOverview,
-    scrollViewRef,
-    contentRef,
-    selectedRowRef,
-  } = useStepSelection();
-  const toggleStep = useStepToggle('bottom', showOverview);
+  const { selectedStepId, toggleSelection, revealStep, scrollViewRef, contentRef, selectedRowRef } =
+    useStepSelection(plan.status === 'completed');
+  const toggleStep = useStepToggle('bottom');
 
   function openMenu(): void {
     showOverlay(
@@ -60,12 +53,9 @@ export function PlanDetailScreen({ navigation, route }: RootScreenProps<'PlanDet
     );
   }
 
-  function openFocus(): void {
-    showOverview();
-    navigation.navigate('Focus', { planId });
-  }
-
-  const header = <PlanHeader plan={plan} onFocus={openFocus} />;
+  const header = (
+    <PlanHeader plan={plan} onFocus={() => navigation.navigate('Focus', { planId })} />
+  );
   const isHeaderFixed = !isCompact && plan.title.length <= MAX_FIXED_TITLE_LENGTH;
 
   return (

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 
@@ -10,14 +11,12 @@ type StepSelection = {
   toggleSelection: (stepId: string) => void;
   /** Selects a step and scrolls to its row. */
   revealStep: (stepId: string) => void;
-  /** Clears the selection and scrolls to the top. */
-  showOverview: () => void;
   scrollViewRef: RefObject<ScrollView | null>;
   contentRef: RefObject<View | null>;
   selectedRowRef: RefObject<View | null>;
 };
 
-export function useStepSelection(): StepSelection {
+export function useStepSelection(isPlanCompleted: boolean): StepSelection {
   const animated = !useIsMotionReduced();
   const [selection, setSelection] = useState<{ stepId: string; shouldScroll: boolean } | null>(
     null,
@@ -40,16 +39,19 @@ export function useStepSelection(): StepSelection {
     );
   }, []);
 
-  const showOverview = useCallback(() => {
-    setSelection(null);
-    scrollViewRef.current?.scrollTo({ y: 0, animated });
-  }, [animated]);
+  // Completion, here or in Focus, returns to the overview and to the completion card at the top.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isPlanCompleted) return;
+      setSelection(null);
+      scrollViewRef.current?.scrollTo({ y: 0, animated });
+    }, [animated, isPlanCompleted]),
+  );
 
   return {
     selectedStepId: selection?.stepId ?? null,
     toggleSelection,
     revealStep: (stepId) => setSelection({ stepId, shouldScroll: true }),
-    showOverview,
     scrollViewRef,
     contentRef,
     selectedRowRef,

@@ -43,7 +43,7 @@ export function ReviewScreen({ navigation, route }: RootScreenProps<'Review'>): 
   function saveForLater(): void {
     void guardWrite(saveDraft(), () => {
       navigation.popTo('Tabs');
-      showToast({ face: 'default', message: t('review.savedForLater') });
+      showToast({ face: 'default', placement: 'top', message: t('review.savedForLater') });
     });
   }
 

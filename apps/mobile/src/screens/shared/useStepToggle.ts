@@ -17,7 +17,7 @@ import { useRecordsStore, useSettingsStore } from '../../state/StoresProvider';
  */
 export function useStepToggle(
   placement: ToastPlacement,
-  onCompleted: () => void,
+  onCompleted?: () => void,
 ): (step: Step) => void {
   const { t } = useTranslation();
   const voice = useSettingsStore((state) => state.settings.voice);
@@ -49,7 +49,7 @@ export function useStepToggle(
         });
         if (hasCompletedPlan) {
           playCelebration(voice);
-          onCompleted();
+          onCompleted?.();
         }
       });
     },
