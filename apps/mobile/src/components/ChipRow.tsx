@@ -27,12 +27,22 @@ export function ChipRow<Value extends string>({
 }: ChipRowProps<Value>): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
+  const chipOffsetsRef = useRef(new Map<Value, number>());
+  const isMotionReduced = useIsMotionReduced();
 
-  function scrollToChip(event: LayoutChangeEvent): void {
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, event.nativeEvent.layout.x - LEADING_SPACE),
-      animated: false,
-    });
+  function scrollToChip(chipValue: Value, animated: boolean): void {
+    const chipOffset = chipOffsetsRef.current.get(chipValue) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, chipOffset - LEADING_SPACE), animated });
+  }
+
+  function handleChipLayout(chipValue: Value, event: LayoutChangeEvent): void {
+    chipOffsetsRef.current.set(chipValue, event.nativeEvent.layout.x);
+    if (chipValue === value) scrollToChip(chipValue, false);
+  }
+
+  function handleChipPress(chipValue: Value): void {
+    scrollToChip(chipValue, !isMotionReduced);
+    if (chipValue !== value) onChange(chipValue);
   }
 
   return (
@@ -53,8 +63,8 @@ export function ChipRow<Value extends string>({
               role="radio"
               aria-label={option.label}
               aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
-              onLayout={(event) => isSelected && scrollToChip(event)}
+              onPress={() => handleChipPress(option.value)}
+              onLayout={(event) => handleChipLayout(option.value, event)}
               style={[styles.chip, isSelected && styles.selectedChip]}
             >
               {option.icon && <Icon icon={option.icon} color={color} size={18} />}
