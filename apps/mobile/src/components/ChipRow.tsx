@@ -6,6 +6,7 @@ import type { IconComponent } from './icons';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { radii, sizes, spacing } from '../theme/layout';
+import { useIsMotionReduced } from '../theme/ReducedMotionProvider';
 import { createThemedStyles } from '../theme/useTheme';
 
 /** How much of the row stays in view to the left of a selected chip that is scrolled to. */
