@@ -123,3 +123,10 @@ func toNullable(text string) *string {
 	}
 	return &text
 }
+
+func fromNullable(text *string) string {
+	if text == nil {
+		return ""
+	}
+	return *text
+}
