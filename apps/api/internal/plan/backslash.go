@@ -7,13 +7,14 @@ import (
 )
 
 // A model that writes \frac with one backslash inside a JSON string has written the escape \f and
-// "rac". These patterns match the supported commands that start with a JSON escape letter.
+// "rac". These patterns match the commands that start with a JSON escape letter.
 var (
-	decodedCommandPattern = regexp.MustCompile(`(?:\frac|\t(?:imes|frac|heta|riangle|ext(?:bf|it)?)` +
-		`|\x08(?:oxed|eta)|\r(?:ight(?:arrow)?|ho))`)
+	// Prose has no form feed or backspace, so before a letter each starts a command.
+	decodedCommandPattern = regexp.MustCompile(`[\f\x08][a-zA-Z]+|\r(?:ight(?:arrow)?|ho)` +
+		`|\t(?:imes|frac|heta|herefore|riangle|an\^|ext(?:bf|it|rm)?)`)
 	// A line break or a tab before "e", "eq", "o" or "an" also occurs in prose. It is a command only
 	// before an operand, and after a single space or inside math delimiters.
-	ambiguousCommandPattern = regexp.MustCompile(`(\S |(?:(?:^|[^\w.)}])\$|\\\()[^\s$]*)(\neq?|\t(?:o|an))( ?(?:-?\d|\\)| [a-zA-Z]\b|\()`)
+	ambiguousCommandPattern = regexp.MustCompile(`(\S |(?:(?:^|[^\w.)}])\$|\\\()(?:[^\s$]| [-+=] )*)(\neq?|\t(?:o|an))( ?(?:-?\d|\\)| (?:[a-z]|[A-Z]{1,2})\b|\()`)
 
 	controlCharacterEscaper = strings.NewReplacer("\f", `\f`, "\t", `\t`, "\b", `\b`, "\r", `\r`, "\n", `\n`)
 )

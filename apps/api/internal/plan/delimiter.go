@@ -17,6 +17,8 @@ var (
 	dollarMathPattern = regexp.MustCompile(`\\\$|\$((?:\\.|[^$\\\n])+)\$`)
 	// pricePattern matches the text between the dollar signs of "$5 (in US$)".
 	pricePattern = regexp.MustCompile(`^\d[^\\=^]*(?:[ (]\pL{2}|\p{Lo})[^\\=^]*$`)
+	// attachedMathPattern matches mathematics that continues the text before it: 90$^\circ$, 3$\times$4.
+	attachedMathPattern = regexp.MustCompile(`^(?:[\\^]|_[\d{])[^=]*$`)
 )
 
 func removeMathDelimiters(text string) string {
@@ -39,8 +41,20 @@ func unwrapDollarMath(span match) (string, bool) {
 			unicode.IsDigit(getFirstRune(strings.TrimLeft(span.after, " ")))
 		return strings.TrimSpace(content), hasLeadingSpace && hasTrailingSpace && !isPrice && strings.ContainsAny(content, `\=^+`)
 	}
-	isPrice := unicode.IsDigit(getLastRune(span.before)) || unicode.IsDigit(getFirstRune(span.after)) ||
-		strings.ContainsRune(",;)/", getFirstRune(content)) || strings.HasPrefix(content, ". ") ||
-		unicode.IsSpace(getLastRune(content)) || pricePattern.MatchString(content)
-	return content, !isPrice
+	isPrice := isCurrencySuffix(span.before, content) || isCurrencyPrefix(content, span.after) || pricePattern.MatchString(content)
+	return content, !isPrice || attachedMathPattern.MatchString(content)
+}
+
+// isCurrencySuffix reports whether a dollar sign between before and after ends a term: 5$, US$, $/kg.
+func isCurrencySuffix(before, after string) bool {
+	previous := getLastRune(before)
+	return unicode.In(previous, unicode.Digit, unicode.Lu) || previous == '$' || strings.ContainsRune(".,;)/", getFirstRune(after))
+}
+
+// isCurrencyPrefix reports whether a dollar sign between before and after starts a term: $3, +$x, /$USER.
+func isCurrencyPrefix(before, after string) bool {
+	previous, next := getLastRune(before), getFirstRune(after)
+	isOperand := strings.ContainsRune("+-−*×/÷:=", previous) && !strings.Contains(before, `\`) &&
+		(startsWithFactor(after) || next == '?' || next == '_')
+	return isOperand || unicode.IsDigit(next) || unicode.IsSpace(previous)
 }

@@ -15,6 +15,8 @@ var symbolsByCommand = map[string]string{
 	"to": "→", "rightarrow": "→", "Rightarrow": "⇒", "implies": "⇒", "dots": "…", "ldots": "…", "cdots": "…",
 	"pi": "π", "alpha": "α", "beta": "β", "gamma": "γ", "theta": "θ", "rho": "ρ", "Delta": "Δ",
 	"angle": "∠", "triangle": "△", "parallel": "∥", "perp": "⊥", "degree": "°",
+	"leqslant": "≤", "geqslant": "≥", "cong": "≅", "sim": "∼", "in": "∈", "cup": "∪", "cap": "∩",
+	"Leftrightarrow": "⇔", "therefore": "∴", "because": "∵",
 	"sin": "sin", "cos": "cos", "tan": "tan", "log": "log", "ln": "ln",
 	"left": "", "right": "", "displaystyle": "", "quad": " ", "qquad": " ",
 }
@@ -23,11 +25,11 @@ var (
 	commandPattern = regexp.MustCompile(`\\[a-zA-Z]+`)
 	degreePattern  = regexp.MustCompile(`\^(?:\\circ\b|\{\\circ\})`)
 	// The patterns with braces match only innermost groups; convertLatex repeats them.
-	wrapperPattern     = regexp.MustCompile(`\\(?:text|textbf|textit|mathrm|mathbf|boxed)\{([^{}]*)\}`)
+	wrapperPattern     = regexp.MustCompile(`\\(?:text|textbf|textit|textrm|mathrm|mathbf|boxed)\{([^{}]*)\}`)
 	scriptPattern      = regexp.MustCompile(`([\^_])\{([^{}]*)\}`)
 	rootPattern        = regexp.MustCompile(`\\sqrt(\[3\])?\{([^{}]*)\}`)
 	fractionPattern    = regexp.MustCompile(`\\[dt]?frac *(?:\{([^{}]*)\}|(\d)) *(?:\{([^{}]*)\}|(\d))`)
-	mixedNumberPattern = regexp.MustCompile(`(\d{1,9}) ?\\[dt]?frac\{(\d+)\}\{(\d+)\}`)
+	mixedNumberPattern = regexp.MustCompile(`(\d{1,9}) ?\\[dt]?frac *(?:\{(\d+)\}|(\d)) *(?:\{(\d+)\}|(\d))`)
 
 	atomPattern         = regexp.MustCompile(`^(?:\d+(?:[.,]\d+)?|\pL)[²³]?$`)
 	punctuationReplacer = strings.NewReplacer(
@@ -71,13 +73,16 @@ func convertRoot(root match) (string, bool) {
 	if root.groups[1] != "" {
 		sign = "∛"
 	}
-	return parenthesizeIf(startsWithFactor(root.after), sign+groupOperand(root.groups[2])), true
+	radicand := groupOperand(root.groups[2])
+	radicand = parenthesizeIf(strings.ContainsRune("²³", getLastRune(radicand)), radicand) // √(x²) is not (√x)²
+	return parenthesizeIf(startsWithFactor(root.after), sign+radicand), true
 }
 
 func convertMixedNumber(number match) (string, bool) {
 	previous := getLastRune(number.before)
 	isWholePart := !unicode.IsDigit(previous) && !strings.ContainsRune(".,^_√", previous)
-	return groupRatio(number, number.groups[1]+" "+number.groups[2]+"/"+number.groups[3]), isWholePart
+	numerator, denominator := number.groups[2]+number.groups[3], number.groups[4]+number.groups[5]
+	return groupRatio(number, number.groups[1]+" "+numerator+"/"+denominator), isWholePart
 }
 
 func convertFraction(fraction match) (string, bool) {
@@ -87,10 +92,11 @@ func convertFraction(fraction match) (string, bool) {
 
 // groupRatio adds the parentheses that a slash needs and a fraction bar does not: 6 ÷ (2/3), (1/2)x.
 func groupRatio(fraction match, ratio string) string {
-	precedingText := strings.TrimRight(fraction.before, " ")
+	precedingText := strings.TrimRight(fraction.before, " -−")
 	dividend, hasColon := strings.CutSuffix(precedingText, ":")
-	// A colon divides in German and Ukrainian schools; directly after a word it ends a label.
-	followsOperator := strings.ContainsRune("÷/^√", getLastRune(precedingText)) || hasColon && !unicode.IsLetter(getLastRune(dividend))
+	// A colon divides in German and Ukrainian schools; between a word and a space it ends a label.
+	isLabel := unicode.IsLetter(getLastRune(dividend)) && strings.HasPrefix(fraction.before[len(precedingText):], " ")
+	followsOperator := strings.ContainsRune("÷/^√", getLastRune(precedingText)) || hasColon && !isLabel
 	followsFactor := endsWithOperand(fraction.before) && !isCJK(getLastRune(fraction.before))
 	return parenthesizeIf(followsOperator || followsFactor || startsWithFactor(fraction.after), ratio)
 }

@@ -7,17 +7,19 @@ import (
 )
 
 var (
-	headingPattern  = regexp.MustCompile(`(?m)^(?:#{2,6} +|# +([\p{Lu}\p{Lo}]))`)
+	headingPattern  = regexp.MustCompile(`(?m)^(?:#{2,6} +|# +([\p{Lu}\p{Lo}][^=\n]*)$)`) // not "# Pupils = 24"
 	codeSpanPattern = regexp.MustCompile("`([^`\n]+)`")
 	linkPattern     = regexp.MustCompile(`\[([^\[\]\n]+)\]\(https?://[^\s)]+\)`)
 
+	leadingWordPattern = regexp.MustCompile(`^\pP?\pL{2}`)
+
 	strongPatterns = []*regexp.Regexp{
-		regexp.MustCompile(`\*\*(\*?[^\s*](?:\*?[^*\n])*\*?)\*\*`),
-		regexp.MustCompile(`__([^\s_][^_\n]*)__`),
+		regexp.MustCompile(`\*\*(\*?[^\s*)）/](?:\*?[^*\n])*\*?)\*\*`), // not the label (**) or the glob **/
+		regexp.MustCompile(`__(\pL[^_\n]*)__`),
 	}
 	emphasisPatterns = []*regexp.Regexp{
-		regexp.MustCompile(`\*([^\s*][^*\n]*)\*`),
-		regexp.MustCompile(`_(\pL+|\p{Lu}[\pL ]+)_`), // not "_at, ca_", an exercise with gaps
+		regexp.MustCompile(`\*([\pL\pN\p{Ps}\p{Pi}\p{Sc}"'¡¿−-][^*\n]*)\*`), // not (*), *.tmp or (*^^*)
+		regexp.MustCompile(`_(\pL{2,}|\p{Lu}[\pL ]+)_`),                     // not "_a_" or "_at, ca_", exercises with gaps
 	}
 )
 
@@ -44,8 +46,7 @@ func unwrapSpan(span match) (string, bool) {
 	previous, next := getLastRune(span.before), getFirstRune(span.after)
 	isInsideWord := endsWithOperand(span.before) && !isCJK(previous) && !isCJK(getFirstRune(content))
 	hasNumericOperands := unicode.IsDigit(getFirstRune(content)) && unicode.IsDigit(next)
-	isGap := span.groups[0][0] == '_' && (previous == '_' || next == '_' ||
-		isAlphanumeric(previous) || isAlphanumeric(next) || !isAlphanumeric(getFirstRune(content)))
+	isGap := span.groups[0][0] == '_' && (previous == '_' || next == '_' || isAlphanumeric(previous) || isAlphanumeric(next))
 	return content, !isInsideWord && !hasNumericOperands && !isGap && !unicode.IsSpace(getLastRune(content))
 }
 
@@ -55,7 +56,10 @@ func unwrapEmphasis(span match) (string, bool) {
 	content, isSpan := unwrapSpan(span)
 	previous, next := getLastRune(strings.TrimRight(span.before, " ")), getFirstRune(strings.TrimLeft(span.after, " "))
 	isBetweenOperands := (unicode.IsDigit(previous) || previous == ')') && (unicode.IsDigit(next) || next == '(')
-	return content, isSpan && isAtWordStart(span.before) && !isBetweenOperands && !strings.HasPrefix(span.after, "*")
+	isInEquation := !leadingWordPattern.MatchString(content) &&
+		(strings.Contains(span.before, "=") || strings.Contains(content, "=") || strings.Contains(span.after, "="))
+	isProduct := isBetweenOperands || isInEquation || startsWithFactor(span.after) || strings.HasPrefix(span.after, "*")
+	return content, isSpan && isAtWordStart(span.before) && !isProduct
 }
 
 // isAtWordStart reports whether precedingText ends where no operator can follow.

@@ -10,9 +10,9 @@ import (
 // normalizeText converts Markdown and LaTeX to plain text and keeps line breaks.
 // Where markup is indistinguishable from arithmetic, every rule leaves the text unchanged.
 func normalizeText(text string) string {
-	text = convertLatex(restoreBackslashes(text))
+	text = convertLatex(maskLiterals(restoreBackslashes(text)))
 	text = strings.Map(replaceControlCharacter, strings.ReplaceAll(text, "\r\n", "\n"))
-	return strings.TrimFunc(removeMarkdown(text), isBlank)
+	return strings.TrimFunc(literalUnmasker.Replace(removeMarkdown(text)), isBlank)
 }
 
 // normalizeLine is normalizeText for a field that the app shows as one line.

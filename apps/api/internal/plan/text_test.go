@@ -67,6 +67,56 @@ func TestGapsAndIdentifiersAreUnchanged(t *testing.T) {
 	assertUnchangedTexts(t, "I ___ to the ___.", "c_t and d_g", "b__k and l__k", "_ + 3 = _", "__+__=7", "_at, ca_", "file_name_2.txt", "私は＿＿です")
 }
 
+func TestUnevenlySpacedProductsAreUnchanged(t *testing.T) {
+	assertUnchangedTexts(t, "A = l *w*h", "V = a *b* c", "3x *2 = 6x and y* 2", "Use *2 and x*y")
+}
+
+func TestPlaceholdersInExercisesAreUnchanged(t *testing.T) {
+	assertUnchangedTexts(t, "*5 + 3* = 57", "__5 + 3__ = 57", "Complete _a_", "# Pupils = 24")
+}
+
+func TestEquationLabelsAreUnchanged(t *testing.T) {
+	assertUnchangedTexts(t, "From (*) and (*) again", "By (**), x = 2, so (**) holds")
+}
+
+func TestSetDifferenceIsUnchanged(t *testing.T) {
+	assertUnchangedTexts(t, `A \ B`, `ℝ \ {0}`, `D = Q\{2; 3}`)
+}
+
+func TestPathsAreUnchanged(t *testing.T) {
+	assertUnchangedTexts(t,
+		`Open C:\path\to\file`, `C:\data\_backup`, `C:\temp\*.tmp`, `C:\$Recycle.Bin`, `Open C:\ first`, `\\server\alpha\beta`, `photos\left\img1.jpg`,
+		`C:\Program Files\App\log`, `%APPDATA%\log`,
+	)
+}
+
+func TestFileNamesAndGlobsAreUnchanged(t *testing.T) {
+	assertUnchangedTexts(t,
+		"Rename __init__.py", "Delete __pycache__", "_config_.yml", "report_{date}.csv",
+		"Delete *.tmp,*.log", "Find *.* here", "src/**/*.ts and test/**/*.ts", "**/node_modules/**",
+	)
+}
+
+func TestVariablesAndCellReferencesAreUnchanged(t *testing.T) {
+	assertUnchangedTexts(t, "$HOME/$USER", "=SUM($B$2:$B$10)", "Sum $A:$A")
+}
+
+func TestEmoticonsAreUnchanged(t *testing.T) {
+	assertUnchangedTexts(t, "やったね(*^_^*)", "(*≧▽≦*)", "Wow *_*")
+}
+
+func TestMarkupAroundALiteralIsRemoved(t *testing.T) {
+	assertNormalizedTexts(t, map[string]string{
+		"Open `__init__.py`":  "Open __init__.py",
+		"Type `*bold*`":       "Type *bold*",
+		`Open **C:\path\to**`: `Open C:\path\to`,
+	})
+}
+
+func TestMathDelimitersNextToANumberAreRemoved(t *testing.T) {
+	assertNormalizedTexts(t, map[string]string{`3$\times$4`: "3×4", `90$^\circ$`: "90°", `2$\frac{1}{2}$ cups`: "2 1/2 cups", `H$_2$O`: "H_2O"})
+}
+
 func TestLatexBecomesPlainText(t *testing.T) {
 	assertNormalizedTexts(t, map[string]string{
 		`$\frac{1}{x+1}$`:                       "1/(x+1)",
@@ -82,6 +132,10 @@ func TestLatexBecomesPlainText(t *testing.T) {
 		`$\left(x - 1\right) \leq \boxed{4}$`:   "(x - 1) ≤ 4",
 		`$5\ \text{m}$, $180 \text{ km}$`:       "5 m, 180 km",
 		`$\{1, 2\}$`:                            "{1, 2}",
+		`$\therefore x \geqslant 3$`:            "∴ x ≥ 3",
+		`A:\(x + 1\)`:                           "A:x + 1",
+		`Use $+$, not $-$.`:                     "Use +, not -.",
+		`$3 \times 4 =$?`:                       "3 × 4 =?",
 		`$\frac12$`:                             "1/2",
 		`$0{,}5 \cdot 4$`:                       "0,5 · 4",
 		`$\$5 + \$3$`:                           "$5 + $3",
@@ -111,6 +165,11 @@ func TestLatexKeepsItsValue(t *testing.T) {
 		`2^{n+1}`:                         "2^(n+1)",
 		`2^{4}x`:                          "2^(4)x",
 		`4^{\frac{1}{2}}`:                 "4^(1/2)",
+		`6 \div -\frac{2}{3}`:             "6 ÷ -(2/3)",
+		`x:\frac{2}{3}`:                   "x:(2/3)",
+		`A:\frac{2}{3}`:                   "A:(2/3)",
+		`2\frac12`:                        "2 1/2",
+		`\sqrt{x^{2}}`:                    "√(x²)",
 		`\sqrt{2}x`:                       "(√2)x",
 	})
 }
@@ -123,6 +182,7 @@ func TestPricesAreUnchanged(t *testing.T) {
 	assertUnchangedTexts(t,
 		"$5 and $3", "$5+$3=$8", "$5-$10", "5$ and 3$", "5$+3$=8$", "5 $ + 3 $ = 8 $", "5\u00a0$ et 3\u00a0$", "$ 5 + $ 3",
 		"$5 (in US$)", "US$5 or CA$7", "$5と$3", "$5，单位是$", "$x + $y", "Prices: $$ or $$$",
+		"$.50+$.25", "$15+$x", "$5+$?=$8", "$___+$___=$10", "Rated $$–$$$",
 	)
 }
 
@@ -130,6 +190,7 @@ func TestOneBackslashInJSONGivesTheSameTextAsTwo(t *testing.T) {
 	for _, latex := range []string{
 		`$\frac{1}{x+1}$`, `2 \times 3`, `2\times3`, `5\text{ cm}`, `\boxed{4}`, `\theta + \beta`, `a \rightarrow b`,
 		`\frac{1}{2}\times\frac{1}{3}`, `x \neq 0`, `$x\neq0$`, `$a \ne b$`, `$\tan x$`, `x \to 1`,
+		`$x + 1\neq 0$`, `$AB \neq CD$`, `\tan^{2}x`, `\therefore x`, `\textrm{cm}`, `\bar{x}`, `\forall x`,
 	} {
 		var decodedFromOneBackslash string
 		require.NoError(t, json.Unmarshal([]byte(`"`+latex+`"`), &decodedFromOneBackslash))
@@ -141,7 +202,7 @@ func TestOneBackslashInJSONGivesTheSameTextAsTwo(t *testing.T) {
 func TestLineBreaksAreUnchanged(t *testing.T) {
 	assertUnchangedTexts(t,
 		"3x = 15\nx = 5", "First.\n\nSecond.", "d) 4\ne) 5", "d = 4\ne = 5",
-		"Use both:\neq 1: x = 2", "It\nequals 5", "1. Add\n2. Divide",
+		"Use both:\neq 1: x = 2", "$4 each\neq 1: 4x = 8", "It\nequals 5", "1. Add\n2. Divide",
 	)
 }
 
