@@ -2,6 +2,7 @@ package planner
 
 import (
 	"bufio"
+	"bytes"
 	"errors"
 	"fmt"
 	"io"
@@ -16,6 +17,10 @@ import (
 )
 
 const headerFieldCount = 3
+
+// errDraftInReasoning occurs when a chat template writes the opening <think> tag itself, so that only
+// the closing tag shows that the decoded object was a draft.
+var errDraftInReasoning = fmt.Errorf("%w: the first JSON object is part of the model's reasoning", ErrInvalidPlan)
 
 type outputStep struct {
 	Text   string    `json:"text"`
@@ -71,7 +76,10 @@ func (d *outputDecoder) decodeDocument(output io.Reader) error {
 		return err
 	}
 	// The finish reason and the usage follow the JSON.
-	_, err = io.Copy(io.Discard, output)
+	trailingText, err := io.ReadAll(io.MultiReader(bytes.NewReader(d.tokens.UnreadBuffer()), document))
+	if err == nil && bytes.Contains(trailingText, []byte(thinkClosingTag)) {
+		return errDraftInReasoning
+	}
 	return err
 }
 
@@ -161,6 +169,9 @@ func (d *outputDecoder) decodeStep() error {
 func redactDecodeError(err error) error {
 	if failure, isFailure := errors.AsType[*llm.Error](err); isFailure {
 		return failure
+	}
+	if errors.Is(err, ErrInvalidPlan) {
+		return err
 	}
 	if errors.Is(err, io.EOF) || errors.Is(err, io.ErrUnexpectedEOF) {
 		return fmt.Errorf("%w: output holds no complete JSON object", ErrInvalidPlan)
