@@ -102,7 +102,14 @@ func (s *Server) startHTTPServer(name string, address config.Address, handler ht
 	if err != nil {
 		return nil, err
 	}
-	httpServer := &http.Server{
+	httpServer := s.newHTTPServer(handler)
+	go func() { serveErrors <- httpServer.Serve(listener) }()
+	s.logger.Info("listening", "listener", name, "address", listener.Addr().String())
+	return httpServer, nil
+}
+
+func (s *Server) newHTTPServer(handler http.Handler) *http.Server {
+	return &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: min(readHeaderTimeout, s.config.RequestReadTimeout),
 		ReadTimeout:       s.config.RequestReadTimeout,
@@ -111,9 +118,6 @@ func (s *Server) startHTTPServer(name string, address config.Address, handler ht
 		MaxHeaderBytes:    maxHeaderBytes,
 		ErrorLog:          slog.NewLogLogger(s.logger.Handler(), slog.LevelError),
 	}
-	go func() { serveErrors <- httpServer.Serve(listener) }()
-	s.logger.Info("listening", "listener", name, "address", listener.Addr().String())
-	return httpServer, nil
 }
 
 func (s *Server) drainRequests(apiServer *http.Server) error {
