@@ -2,10 +2,12 @@ package main
 
 import (
 	"context"
+	"math"
 	"net/http"
 	"net/http/httptest"
 	"net/http/httputil"
 	"net/url"
+	"slices"
 	"strings"
 	"testing"
 	"testing/synctest"
@@ -56,14 +58,31 @@ func recordGenerateReply(ctx context.Context, mode generationMode) *httptest.Res
 	return recorder
 }
 
+func computeCentreDistance(first, second contract.Region) float64 {
+	return math.Hypot(first.X+first.W/2-(second.X+second.W/2), first.Y+first.H/2-(second.Y+second.H/2))
+}
+
 func TestEveryTopicHintHasACannedPlanWithRegions(t *testing.T) {
+	expectedTextsWithoutRegion := []string{"Check the pot’s drainage hole", "Give the plant a quarter turn"}
 	client := startDevServer(t)
 	for _, topicHint := range testsupport.ListEnumValues[contract.TopicHint](t) {
 		actual := generatePlan(client, map[string]any{"topicHint": topicHint})
 
 		assert.EqualValues(t, strings.Replace(string(topicHint), "auto", "tidy", 1), actual.Topic)
 		for _, step := range actual.Steps {
-			assert.NotNil(t, step.Region, step.Text)
+			assert.Equal(t, slices.Contains(expectedTextsWithoutRegion, step.Text), step.Region == nil, step.Text)
+		}
+	}
+}
+
+func TestCannedPlantPlanKeepsItsMarkersApart(t *testing.T) {
+	const minDistance = 0.12
+	steps := generatePlan(startDevServer(t), map[string]any{"topicHint": "plant"}).Steps
+	steps = slices.DeleteFunc(steps, func(step contract.GeneratedStep) bool { return step.Region == nil })
+
+	for index, first := range steps {
+		for _, second := range steps[index+1:] {
+			assert.GreaterOrEqual(t, computeCentreDistance(*first.Region, *second.Region), minDistance, "%q and %q", first.Text, second.Text)
 		}
 	}
 }
