@@ -28,7 +28,8 @@ export default defineConfig<PhoneOptions>({
   forbidOnly: true,
   // The dev server has one generation mode for all its clients.
   workers: 1,
-  timeout: 240_000,
+  // The first test waits for Metro to build the app.
+  timeout: 420_000,
   expect: { timeout: 20_000 },
   use: {
     ...LARGE_PHONE,

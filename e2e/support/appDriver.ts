@@ -1,17 +1,16 @@
 import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 
-import { API_PORT } from './environment';
 import type { Language } from '../../apps/mobile/src/domain/language';
 import type { PlanContent } from '../../apps/mobile/src/domain/plan';
 import { DEFAULT_SETTINGS, type Settings } from '../../apps/mobile/src/domain/settings';
 import type { TopicHint } from '../../apps/mobile/src/domain/topic';
 import { createI18n } from '../../apps/mobile/src/i18n/createI18n';
+import { API_PORT } from './environment';
 
 /** Operates the dev app in the browser, by the labels of its interface language. */
 export class AppDriver {
   readonly page: Page;
-  readonly t: TFunction;
+  readonly t: ReturnType<typeof createI18n>['t'];
   readonly consoleProblems: string[] = [];
 
   constructor(page: Page, language: Language) {

@@ -2,7 +2,6 @@ import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-export const SAMPLE_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile/dev/samples');
 
 // These differ from the ports of `npm run dev`, so that both can run at once.
 export const API_PORT = 18080;

@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { AppDriver } from './appDriver';
 import { resolveLanguage } from '../../apps/mobile/src/domain/language';
+import { AppDriver } from './appDriver';
 
 export type PhoneOptions = { safeAreaInsets: { top: number; bottom: number } };
 

@@ -4,12 +4,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../src/App';
-import { PhoneFrame } from './browser/PhoneFrame';
-import { createDevServices } from './devServices';
-import { DevMenuButton } from './menu/DevMenuButton';
 import { ToastProvider } from '../src/components/feedback/ToastProvider';
 import { OverlayProvider } from '../src/components/overlay/OverlayProvider';
 import { LanguageProvider } from '../src/i18n/LanguageProvider';
+import { PhoneFrame } from './browser/PhoneFrame';
+import { createDevServices } from './devServices';
+import { DevMenuButton } from './menu/DevMenuButton';
 
 const servicesPromise = createDevServices();
 

@@ -3,13 +3,13 @@ import { type ReactNode, useImperativeHandle } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
-import { createSamplePhoto, SAMPLE_ASSETS } from './samplePhotos';
 import {
   type CameraPermission,
   type CameraPreviewProps,
   type CameraService,
   deviceCamera,
 } from '../src/services/camera';
+import { createSamplePhoto, SAMPLE_ASSETS } from './samplePhotos';
 
 export const CAMERA_MODES = [
   'samples',

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import * as z from 'zod';
 
 export const GENERATION_MODES = ['success', 'error', 'empty', 'malformed', 'hang'] as const;
-export type GenerationMode = (typeof GENERATION_MODES)[number];
+type GenerationMode = (typeof GENERATION_MODES)[number];
 
 const generationSettingsSchema = z.object({
   mode: z.enum(GENERATION_MODES),

@@ -1,14 +1,14 @@
 import { Platform } from 'react-native';
 
+import { createApiClient } from '../src/api/apiClient';
+import { devicePhotoStore } from '../src/services/photoStore';
+import type { Services } from '../src/services/services';
+import { deviceSystemActions } from '../src/services/systemActions';
 import { openBrowserPhotoStore } from './browser/browserPhotoStore';
 import { browserSystemActions } from './browser/browserSystemActions';
 import { devCamera } from './devCamera';
 import { DEV_API_URL } from './devServer';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
-import { createApiClient } from '../src/api/apiClient';
-import { devicePhotoStore } from '../src/services/photoStore';
-import type { Services } from '../src/services/services';
-import { deviceSystemActions } from '../src/services/systemActions';
 
 export type DevServices = Services & { billing: FakeBilling };
 

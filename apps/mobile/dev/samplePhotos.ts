@@ -1,14 +1,14 @@
 import { Asset } from 'expo-asset';
 
+import type { Photo } from '../src/domain/plan';
+import type { TopicHint } from '../src/domain/topic';
+import { encodePhoto } from '../src/services/photoEncoder';
 import desk from './samples/desk.jpg';
 import fridge from './samples/fridge.jpg';
 import landmark from './samples/landmark.jpg';
 import plant from './samples/plant.jpg';
 import whiteboard from './samples/whiteboard.jpg';
 import worksheet from './samples/worksheet.jpg';
-import type { Photo } from '../src/domain/plan';
-import type { TopicHint } from '../src/domain/topic';
-import { encodePhoto } from '../src/services/photoEncoder';
 
 export const SAMPLE_ASSETS: Record<TopicHint, number> = {
   auto: desk,

@@ -1,6 +1,6 @@
-import { ApiError } from './apiError';
 import type { PlanContent } from '../domain/plan';
 import { applyTimeout, TimeoutError } from '../domain/timeout';
+import { ApiError } from './apiError';
 import type { GenerateRequest } from './generated/types.gen';
 import { zRemoteConfig } from './generated/zod.gen';
 import { type PlanPreview, readPlanStream } from './planStream';

@@ -1,8 +1,8 @@
 import { createParser, type EventSourceMessage } from 'eventsource-parser';
 
+import type { PlanContent, StepContent } from '../domain/plan';
 import { ApiError } from './apiError';
 import { parseError, parsePlan, parseStep, parseTitle } from './responseParsing';
-import type { PlanContent, StepContent } from '../domain/plan';
 
 /** What has arrived of a plan that the model is still writing. It is shown, never saved. */
 export type PlanPreview = { title?: string; steps: StepContent[] };

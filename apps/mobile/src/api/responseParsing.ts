@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { ApiError, type ApiFailure } from './apiError';
 import { parseJson } from '../domain/parseJson';
 import { type PlanContent, shortenTitle, type StepContent } from '../domain/plan';
 import { normalizeRegion, regionSchema } from '../domain/region';
+import { ApiError, type ApiFailure } from './apiError';
 import type { ErrorCode } from './generated/types.gen';
 import { zErrorResponse, zGeneratedPlan, zGeneratedStep, zPlanHeader } from './generated/zod.gen';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-import type { IconComponent } from './icons';
-import { Text } from './Text';
 import type { Tone } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
 import { maxFontScales } from '../theme/typography';
 import { useColors } from '../theme/useTheme';
+import { Icon } from './Icon';
+import type { IconComponent } from './icons';
+import { Text } from './Text';
 
 export function Badge({
   label,

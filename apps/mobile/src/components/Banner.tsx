@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import type { Tone } from '../theme/colors';
+import { radii, spacing } from '../theme/layout';
+import { maxFontScales } from '../theme/typography';
+import { useColors } from '../theme/useTheme';
 import { Entering } from './Entering';
 import { Icon } from './Icon';
 import { type IconComponent, WarningTriangle } from './icons';
 import { Text } from './Text';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import type { Tone } from '../theme/colors';
-import { radii, spacing } from '../theme/layout';
-import { useColors } from '../theme/useTheme';
 
 type BannerProps = {
   tone: Tone;
@@ -33,12 +34,12 @@ export function Banner({
         <Icon icon={icon} color={tone} size={20} />
         <View style={styles.texts}>
           {title !== undefined && (
-            <Text variant="smallStrong" color={tone}>
+            <Text variant="smallStrong" color={tone} maxFontSizeMultiplier={maxFontScales.large}>
               {title}
             </Text>
           )}
           {message !== undefined && (
-            <Text variant="small" color={tone}>
+            <Text variant="small" color={tone} maxFontSizeMultiplier={maxFontScales.large}>
               {message}
             </Text>
           )}

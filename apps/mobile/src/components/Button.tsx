@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import type { ColorName } from '../theme/colors';
+import { radii, sizes, spacing } from '../theme/layout';
+import { useColors } from '../theme/useTheme';
 import { Icon } from './Icon';
 import type { IconComponent } from './icons';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import type { ColorName } from '../theme/colors';
-import { radii, sizes, spacing } from '../theme/layout';
-import { useColors } from '../theme/useTheme';
 
 type ButtonVariant = 'primary' | 'secondary' | 'surface' | 'danger' | 'plain';
 type ButtonColors = { fill?: ColorName; content: ColorName };

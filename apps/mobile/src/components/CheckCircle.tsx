@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { radii, sizes } from '../theme/layout';
+import { createThemedStyles, useColors } from '../theme/useTheme';
 import { Entering } from './Entering';
 import { Icon } from './Icon';
 import { Check } from './icons';
-import { radii, sizes } from '../theme/layout';
-import { createThemedStyles, useColors } from '../theme/useTheme';
 
 /** The picture of a checkbox or radio button. The control around it carries the role and state. */
 export function CheckCircle({

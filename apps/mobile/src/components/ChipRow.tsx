@@ -1,13 +1,13 @@
 import { type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
+import { radii, sizes, spacing } from '../theme/layout';
+import { useIsMotionReduced } from '../theme/ReducedMotionProvider';
+import { createThemedStyles } from '../theme/useTheme';
 import { Icon } from './Icon';
 import type { IconComponent } from './icons';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { radii, sizes, spacing } from '../theme/layout';
-import { useIsMotionReduced } from '../theme/ReducedMotionProvider';
-import { createThemedStyles } from '../theme/useTheme';
 
 /** How much of the row stays in view to the left of a selected chip that is scrolled to. */
 const LEADING_SPACE = 120;

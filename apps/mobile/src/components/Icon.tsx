@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { IconComponent } from './icons';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/useTheme';
+import type { IconComponent } from './icons';
 
 type IconProps = { icon: IconComponent; size?: number; color?: ColorName };
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { radii, sizes } from '../theme/layout';
+import { useColors } from '../theme/useTheme';
 import { Icon } from './Icon';
 import type { IconComponent } from './icons';
 import { Touchable } from './Touchable';
-import { radii, sizes } from '../theme/layout';
-import { useColors } from '../theme/useTheme';
 
 type IconButtonProps = {
   icon: IconComponent;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-import type { IconComponent } from './icons';
 import type { Tone } from '../theme/colors';
 import { radii, sizes } from '../theme/layout';
 import { useColors } from '../theme/useTheme';
+import { Icon } from './Icon';
+import type { IconComponent } from './icons';
 
 export type TonedIcon = { icon: IconComponent; tone: Tone };
 

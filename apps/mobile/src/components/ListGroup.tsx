@@ -1,9 +1,9 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { Card } from './Card';
 import { spacing } from '../theme/layout';
 import { createThemedStyles } from '../theme/useTheme';
+import { Card } from './Card';
 
 /** A card with a separator between each two of its children. */
 export function ListGroup({ children, ...props }: Omit<ViewProps, 'style'>): ReactNode {

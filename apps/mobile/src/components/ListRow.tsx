@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { sizes, spacing } from '../theme/layout';
 import { Icon } from './Icon';
 import { NavArrowRight } from './icons';
 import { IconTile, type TonedIcon } from './IconTile';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { sizes, spacing } from '../theme/layout';
 
 type ListRowProps = TonedIcon & {
   label: string;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { radii, spacing } from '../theme/layout';
 import { useCardStyle } from './Card';
 import { SelectionOutline } from './SelectionOutline';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { radii, spacing } from '../theme/layout';
 
 export function OptionCardGroup({
   label,

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { Text } from './Text';
 import type { Progress } from '../domain/progress';
 import { radii, spacing } from '../theme/layout';
 import { durationsMs } from '../theme/motion';
 import { useIsMotionReduced } from '../theme/ReducedMotionProvider';
 import { maxFontScales } from '../theme/typography';
 import { createThemedStyles } from '../theme/useTheme';
+import { Text } from './Text';
 
 /** A bar and its "2 of 8" label, which fill the rest of a row. */
 export function ProgressBar({ progress }: { progress: Progress }): ReactNode {

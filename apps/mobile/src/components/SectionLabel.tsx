@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from './Text';
 import { spacing } from '../theme/layout';
+import { Text } from './Text';
 
 export function SectionLabel({ children }: { children: string }): ReactNode {
   return (

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { Text } from './Text';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, sizes, spacing } from '../theme/layout';
 import { maxFontScales, typography } from '../theme/typography';
 import { createThemedStyles, useColors } from '../theme/useTheme';
+import { Text } from './Text';
 
 type InputProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & { label: string };
 

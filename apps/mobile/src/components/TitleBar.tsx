@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { sizes } from '../theme/layout';
+import { maxFontScales } from '../theme/typography';
 import { IconButton } from './IconButton';
 import { NavArrowLeft } from './icons';
 import { ScreenHeader } from './Screen';
 import { Text } from './Text';
-import { sizes } from '../theme/layout';
 
 type TitleBarProps = { title: string; onBack?: () => void; action?: ReactNode };
 
@@ -18,7 +19,14 @@ export function TitleBar({ title, onBack, action }: TitleBarProps): ReactNode {
       <View style={styles.side}>
         {onBack && <IconButton icon={NavArrowLeft} label={t('common.back')} onPress={onBack} />}
       </View>
-      <Text role="heading" variant="heading" align="center" numberOfLines={2} style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={maxFontScales.large}
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={styles.side}>{action}</View>

@@ -1,6 +1,6 @@
+import type { Topic } from '../domain/topic';
 import { Bank, Cutlery, GraduationCap, Leaf, Presentation, Sofa, TaskList } from './icons';
 import type { TonedIcon } from './IconTile';
-import type { Topic } from '../domain/topic';
 
 export const TOPIC_APPEARANCE: Record<Topic, TonedIcon> = {
   tidy: { icon: Sofa, tone: 'violet' },

@@ -11,7 +11,6 @@ const ALLERGENS = [
   'shellfish',
   'sesame',
 ] as const;
-export type Allergen = (typeof ALLERGENS)[number];
 
 export const CARE_ASPECTS = ['watering', 'light', 'feeding'] as const;
 export type CareAspect = (typeof CARE_ASPECTS)[number];
@@ -43,7 +42,7 @@ export const planMetaSchema = z
   .partial();
 export type PlanMeta = z.infer<typeof planMetaSchema>;
 
-export type CareInstruction = { aspect: CareAspect; text: string };
+type CareInstruction = { aspect: CareAspect; text: string };
 
 export function getCareInstructions(meta: PlanMeta): CareInstruction[] {
   return CARE_ASPECTS.flatMap((aspect) => {

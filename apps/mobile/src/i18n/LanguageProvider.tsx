@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { createI18n } from './createI18n';
-import { useResolvedLanguage } from './useResolvedLanguage';
 import type { Language, LanguageSetting } from '../domain/language';
 import { createRequiredContext } from '../hooks/createRequiredContext';
+import { createI18n } from './createI18n';
+import { useResolvedLanguage } from './useResolvedLanguage';
 
 const [LanguageContext, useLanguage] = createRequiredContext<Language>('LanguageProvider');
 

@@ -3,8 +3,8 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
-import { LOCALES } from './locales';
 import { type Language, LANGUAGES } from '../domain/language';
+import { LOCALES } from './locales';
 
 const resources = Object.fromEntries(
   LANGUAGES.map((language) => [language, { translation: LOCALES[language].translation }]),

@@ -2,8 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatRelative } from 'date-fns/formatRelative';
 
-import { LOCALES } from './locales';
 import type { Language } from '../domain/language';
+import { LOCALES } from './locales';
 
 /** Returns "Today", "Yesterday", a weekday within the last week, or else the date. */
 export function formatDay(isoDate: string, now: Date, language: Language): string {

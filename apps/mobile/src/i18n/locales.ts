@@ -7,8 +7,8 @@ import { ja as jaDates } from 'date-fns/locale/ja';
 import { uk as ukDates } from 'date-fns/locale/uk';
 import { zhCN as zhDates } from 'date-fns/locale/zh-CN';
 
-import type { Translation } from './translation';
 import type { Language } from '../domain/language';
+import type { Translation } from './translation';
 import { de } from './translations/de';
 import { en } from './translations/en';
 import { es } from './translations/es';

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import type { TabRoutes } from './routes';
 import { Card } from '../components/Card';
 import { Icon } from '../components/Icon';
 import { Camera, type IconComponent, Settings, ViewGrid } from '../components/icons';
@@ -14,6 +13,7 @@ import { shadows } from '../theme/colors';
 import { radii, sizes, spacing } from '../theme/layout';
 import { maxFontScales } from '../theme/typography';
 import { createThemedStyles } from '../theme/useTheme';
+import type { TabRoutes } from './routes';
 
 const TABS: { name: keyof TabRoutes; icon: IconComponent }[] = [
   { name: 'Capture', icon: Camera },

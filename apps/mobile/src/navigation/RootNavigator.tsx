@@ -2,8 +2,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import type { RootRoutes } from './routes';
-import { TabNavigator } from './TabNavigator';
 import { EditStepsScreen } from '../screens/editSteps/EditStepsScreen';
 import { FocusScreen } from '../screens/focus/FocusScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -16,6 +14,8 @@ import { useSettingsStore } from '../state/StoresProvider';
 import { durationsMs } from '../theme/motion';
 import { useIsMotionReduced } from '../theme/ReducedMotionProvider';
 import { useColors } from '../theme/useTheme';
+import type { RootRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 

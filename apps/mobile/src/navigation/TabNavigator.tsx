@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
-import { FloatingTabBar } from './FloatingTabBar';
-import type { TabRoutes } from './routes';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { FloatingTabBar } from './FloatingTabBar';
+import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

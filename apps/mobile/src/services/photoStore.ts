@@ -34,9 +34,9 @@ export const devicePhotoStore: PhotoStore = {
 
   listPhotoUris() {
     const directory = getPhotoDirectory();
-    return directory.exists
-      ? directory.list().map((file) => `${PHOTO_DIRECTORY_NAME}/${file.name}`)
-      : [];
+    // `list()` would block the thread to construct one native object per photo.
+    const fileNames = directory.exists ? (directory.info().files ?? []) : [];
+    return fileNames.map((fileName) => `${PHOTO_DIRECTORY_NAME}/${fileName}`);
   },
 
   deletePhoto: (photoUri) => tryDeleteEntry(getPhotoFile(photoUri)),

@@ -1,8 +1,8 @@
+import type { ApiClient } from '../api/apiClient';
 import type { Billing } from './billing';
 import type { CameraService } from './camera';
 import type { PhotoStore } from './photoStore';
 import type { SystemActions } from './systemActions';
-import type { ApiClient } from '../api/apiClient';
 
 /** What an entry point hands to the app. */
 export type Services = {

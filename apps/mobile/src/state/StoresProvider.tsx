@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { createRequiredContext } from '../hooks/createRequiredContext';
+import type { Services } from '../services/services';
 import type { AccessState } from './accessStore';
 import type { RecordsState } from './recordsStore';
 import type { SettingsState } from './settingsStore';
 import { createStores, type Stores } from './stores';
-import { createRequiredContext } from '../hooks/createRequiredContext';
-import type { Services } from '../services/services';
 
 const [ServicesContext, useServices] = createRequiredContext<Services>('StoresProvider');
 const [StoresContext, useStores] = createRequiredContext<Stores>('StoresProvider');

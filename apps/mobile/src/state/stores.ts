@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { getRemainingQuota } from '../domain/quota';
+import type { Services } from '../services/services';
 import { type AccessState, createAccessStore } from './accessStore';
 import { createRecordsStore, type RecordsState } from './recordsStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
-import { getRemainingQuota } from '../domain/quota';
-import type { Services } from '../services/services';
 
 export type Stores = {
   accessStore: StoreApi<AccessState>;

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import type { Stores } from './stores';
-import { useStores } from './StoresProvider';
 import { subscribeToForeground } from '../services/appLifecycle';
 import { refreshConnectivity, subscribeToConnectivity } from '../services/connectivity';
+import type { Stores } from './stores';
+import { useStores } from './StoresProvider';
 
 type LaunchStatus = 'loading' | 'ready' | 'failed';
 

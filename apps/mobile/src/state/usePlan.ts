@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useRecordsStore } from './StoresProvider';
 import type { Plan } from '../domain/plan';
+import { useRecordsStore } from './StoresProvider';
 
 /** After the plan is deleted this keeps returning its last value, for the screen that is closing. */
 export function usePlan(planId: string): Plan {

@@ -1,7 +1,7 @@
-import { useAccessStore, useSettingsStore } from './StoresProvider';
 import { getRemainingQuota } from '../domain/quota';
+import { useAccessStore, useSettingsStore } from './StoresProvider';
 
-export type Quota = { remainingCount: number; freePlans: number };
+type Quota = { remainingCount: number; freePlans: number };
 
 /** Returns null for a Pro user, who has no limit. */
 export function useQuota(): Quota | null {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { useServices } from './StoresProvider';
 import type { Photo, PlanRecord } from '../domain/plan';
 import type { PhotoStore } from '../services/photoStore';
+import { useServices } from './StoresProvider';
 
 type PhotoFields = Pick<PlanRecord, 'photoUri' | 'photoWidth' | 'photoHeight'>;
 

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
-import { readJson, writeJson } from './jsonStorage';
 import { type Entitlement, entitlementSchema } from '../domain/entitlement';
 import { DEFAULT_FREE_PLANS } from '../domain/quota';
+import { readJson, writeJson } from './jsonStorage';
 
 const ENTITLEMENT_KEY = 'entitlement';
 const FREE_PLANS_KEY = 'freePlans';

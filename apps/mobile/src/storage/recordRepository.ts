@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 
-import { writeJson } from './jsonStorage';
 import { parseJson } from '../domain/parseJson';
 import { type PlanRecord, planRecordSchema } from '../domain/plan';
+import { writeJson } from './jsonStorage';
 
 const SCHEMA_VERSION = 1;
 const KEY_PREFIX = 'plan:';
@@ -13,7 +13,7 @@ const envelopeSchema = z.object({
   record: planRecordSchema,
 });
 
-export type RecordListing = {
+type RecordListing = {
   recordIds: string[];
   /** AsyncStorage reports its own corruption as an empty store, so an empty one proves nothing. */
   isStorageEmpty: boolean;

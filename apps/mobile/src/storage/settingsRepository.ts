@@ -1,6 +1,6 @@
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../domain/settings';
 import { readJson, writeJson } from './jsonStorage';
 import { listRecords, readRecords } from './recordRepository';
-import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../domain/settings';
 
 const SETTINGS_KEY = 'settings';
 

@@ -33,7 +33,7 @@ export type TextVariant = keyof typeof typography;
 /** Caps on the system's text size. */
 export const maxFontScales = {
   default: 2,
-  /** Display and title text, which starts out large. */
+  /** Titles, which start out large, and text that would otherwise displace the scrolling content. */
   large: 1.5,
   /** Text in a shape of fixed size, such as the tab bar or a marker. */
   constrained: 1.2,

@@ -7,6 +7,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { shadows } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { durationsMs } from '../../theme/motion';
+import { maxFontScales } from '../../theme/typography';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Button } from '../Button';
 import { Entering } from '../Entering';
@@ -64,7 +65,12 @@ export function Toast({
     >
       <Entering role="status" style={styles.toast}>
         <Mascot face={face} size={44} />
-        <Text variant="smallStrong" color="background" style={styles.message}>
+        <Text
+          variant="smallStrong"
+          color="background"
+          maxFontSizeMultiplier={maxFontScales.large}
+          style={styles.message}
+        >
           {message}
         </Text>
         {action && (

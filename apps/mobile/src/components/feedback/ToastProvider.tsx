@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
 
-import { Toast, type ToastContent } from './Toast';
 import { createRequiredContext } from '../../hooks/createRequiredContext';
 import { useKeyedState } from '../../hooks/useKeyedState';
+import { Toast, type ToastContent } from './Toast';
 
 type ToastActions = {
   /** The newest toast replaces the previous one. */

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Circle, Ellipse, Path, Svg } from 'react-native-svg';
 
-import { MASCOT_FACES, type MascotFace } from './mascotFaces';
 import { mascotColors } from '../../theme/mascotColors';
+import { MASCOT_FACES, type MascotFace } from './mascotFaces';
 
 export function Mascot({ face, size }: { face: MascotFace; size: number }): ReactNode {
   return (

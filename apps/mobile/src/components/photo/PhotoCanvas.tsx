@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import { getContainedRect, type Rect } from '../../domain/geometry';
+import type { Photo } from '../../domain/plan';
 import { getMarkerZIndex, type Marker } from './markers';
 import { MissingPhoto } from './MissingPhoto';
 import { PhotoImage } from './PhotoImage';
 import { PhotoMarker } from './PhotoMarker';
-import { getContainedRect, type Rect } from '../../domain/geometry';
-import type { Photo } from '../../domain/plan';
 
 /** The photo is laid out once inside this size, in points, and then only transformed. */
 const LAYOUT_BOUNDS = { width: 800, height: 800 };
@@ -65,7 +65,7 @@ export function PhotoCanvas({
       {markers.map((marker) => (
         <PhotoMarker
           key={marker.stepId}
-          marker={marker}
+          {...marker}
           photoRect={photoRect}
           zIndex={getMarkerZIndex(marker, markers)}
           onPress={onMarkerPress}

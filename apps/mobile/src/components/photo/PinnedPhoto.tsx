@@ -2,10 +2,6 @@ import { type ReactNode, useEffect } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import type { Marker } from './markers';
-import { PhotoCanvas } from './PhotoCanvas';
-import { PhotoBackdrop } from './PhotoImage';
-import { RegionHighlight } from './RegionHighlight';
 import { frameOverview, frameRegion, type Viewport } from '../../domain/photoFraming';
 import type { Photo } from '../../domain/plan';
 import { projectRegion } from '../../domain/region';
@@ -13,6 +9,10 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { durationsMs } from '../../theme/motion';
 import { useIsMotionReduced } from '../../theme/ReducedMotionProvider';
 import { createThemedStyles } from '../../theme/useTheme';
+import type { Marker } from './markers';
+import { PhotoCanvas } from './PhotoCanvas';
+import { PhotoBackdrop } from './PhotoImage';
+import { RegionHighlight } from './RegionHighlight';
 
 const ZOOM_TIMING = { duration: durationsMs.zoom, easing: Easing.out(Easing.cubic) };
 

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { MissingPhoto } from './MissingPhoto';
-import { PhotoImage } from './PhotoImage';
 import { radii } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
+import { MissingPhoto } from './MissingPhoto';
+import { PhotoImage } from './PhotoImage';
 
 export function Thumbnail({ uri, style }: { uri: string; style: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import type { Preferences } from '../../domain/settings';
 import { LanguagePicker } from './LanguagePicker';
 import { StepSizePicker } from './StepSizePicker';
 import { VoicePicker } from './VoicePicker';
-import type { Preferences } from '../../domain/settings';
 
 type PreferencePickerProps = {
   name: keyof Preferences;

@@ -2,10 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LiveCamera } from './LiveCamera';
-import { PermissionNotice } from './PermissionNotice';
-import { useCameraPermission } from './useCameraPermission';
-import { usePhotoPicker } from './usePhotoPicker';
 import { Badge } from '../../components/Badge';
 import { Mascot } from '../../components/mascot/Mascot';
 import { Screen, ScreenHeader } from '../../components/Screen';
@@ -15,6 +11,10 @@ import { useTabBarInset } from '../../hooks/useBottomInset';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useQuota } from '../../state/useQuota';
 import { spacing } from '../../theme/layout';
+import { LiveCamera } from './LiveCamera';
+import { PermissionNotice } from './PermissionNotice';
+import { useCameraPermission } from './useCameraPermission';
+import { usePhotoPicker } from './usePhotoPicker';
 
 export function CaptureScreen({ navigation }: TabScreenProps<'Capture'>): ReactNode {
   const { t } = useTranslation();

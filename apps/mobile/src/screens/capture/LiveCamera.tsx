@@ -3,10 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CameraFallback } from './CameraFallback';
-import { Shutter } from './Shutter';
-import { useCameraSession } from './useCameraSession';
-import { Viewfinder } from './Viewfinder';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -14,6 +10,10 @@ import { Flash, FlashOff, MediaImage, Refresh } from '../../components/icons';
 import { TopicPicker } from '../../components/pickers/TopicPicker';
 import type { TopicHint } from '../../domain/topic';
 import { useServices } from '../../state/StoresProvider';
+import { CameraFallback } from './CameraFallback';
+import { Shutter } from './Shutter';
+import { useCameraSession } from './useCameraSession';
+import { Viewfinder } from './Viewfinder';
 
 type LiveCameraProps = {
   topicHint: TopicHint;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CameraFallback } from './CameraFallback';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { CameraPermission } from '../../services/camera';
 import { useSystemActions } from '../shared/useSystemActions';
+import { CameraFallback } from './CameraFallback';
 
 type PermissionNoticeProps = {
   permission: CameraPermission;

@@ -4,10 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
-import { DRAG_DELAY_MS, EditableStepRow } from './EditableStepRow';
-import { StepDialog } from './StepDialog';
-import { StepMenu } from './StepMenu';
-import { useStepEditor } from './useStepEditor';
 import { Button } from '../../components/Button';
 import { Plus } from '../../components/icons';
 import { useOverlay } from '../../components/overlay/OverlayProvider';
@@ -19,6 +15,10 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { usePlan } from '../../state/usePlan';
 import { spacing } from '../../theme/layout';
 import { useToastCleanup } from '../shared/useToastCleanup';
+import { DRAG_DELAY_MS, EditableStepRow } from './EditableStepRow';
+import { StepDialog } from './StepDialog';
+import { StepMenu } from './StepMenu';
+import { useStepEditor } from './useStepEditor';
 
 export function EditStepsScreen({ navigation, route }: RootScreenProps<'EditSteps'>): ReactNode {
   const { t } = useTranslation();

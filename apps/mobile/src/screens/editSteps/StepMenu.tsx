@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StepEditor } from './useStepEditor';
 import { Banner } from '../../components/Banner';
 import { ArrowDown, ArrowUp, EditPencil, InfoCircle, Trash } from '../../components/icons';
 import { ListGroup } from '../../components/ListGroup';
 import { MenuRow } from '../../components/overlay/MenuRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import type { Step } from '../../domain/plan';
+import type { StepEditor } from './useStepEditor';
 
 export function StepMenu({
   step,

@@ -2,9 +2,6 @@ import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FocusedStep } from './FocusedStep';
-import { UpNext } from './UpNext';
-import { useFocusQueue } from './useFocusQueue';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
@@ -21,6 +18,9 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { usePlan } from '../../state/usePlan';
 import { useRecordPhoto } from '../../state/useRecordPhoto';
 import { radii, spacing } from '../../theme/layout';
+import { FocusedStep } from './FocusedStep';
+import { UpNext } from './UpNext';
+import { useFocusQueue } from './useFocusQueue';
 
 export function FocusScreen({ navigation, route }: RootScreenProps<'Focus'>): ReactNode {
   const { t } = useTranslation();

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { RecordButton } from './RecordButton';
-import { SectionHeading } from './SectionHeading';
-import { useDayLabel } from './useDayLabel';
 import { Thumbnail } from '../../components/photo/Thumbnail';
 import { Text } from '../../components/Text';
 import type { Draft } from '../../domain/plan';
 import { useRecordPhoto } from '../../state/useRecordPhoto';
 import { spacing } from '../../theme/layout';
+import { RecordButton } from './RecordButton';
+import { SectionHeading } from './SectionHeading';
+import { useDayLabel } from './useDayLabel';
 
 export function DraftRow({ drafts }: { drafts: Draft[] }): ReactNode {
   return (

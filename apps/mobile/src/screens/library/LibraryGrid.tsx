@@ -2,12 +2,12 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTabBarInset } from '../../hooks/useBottomInset';
+import { spacing } from '../../theme/layout';
 import { DraftRow } from './DraftRow';
 import { PlanTile } from './PlanTile';
 import { SectionHeading } from './SectionHeading';
 import type { LibraryRow } from './useLibraryRows';
-import { useTabBarInset } from '../../hooks/useBottomInset';
-import { spacing } from '../../theme/layout';
 
 type LibraryGridProps = {
   rows: LibraryRow[];

@@ -2,10 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
-import { LibraryGrid } from './LibraryGrid';
-import { LibraryHeader } from './LibraryHeader';
-import { LibraryPlaceholder } from './LibraryPlaceholder';
-import { useLibraryRows } from './useLibraryRows';
 import { Banner } from '../../components/Banner';
 import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
@@ -14,6 +10,10 @@ import { useTabBarInset } from '../../hooks/useBottomInset';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useRecordsStore } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
+import { LibraryGrid } from './LibraryGrid';
+import { LibraryHeader } from './LibraryHeader';
+import { LibraryPlaceholder } from './LibraryPlaceholder';
+import { useLibraryRows } from './useLibraryRows';
 
 export function LibraryScreen({ navigation }: TabScreenProps<'Library'>): ReactNode {
   const { t } = useTranslation();

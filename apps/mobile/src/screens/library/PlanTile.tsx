@@ -2,15 +2,15 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressPill } from './ProgressPill';
-import { RecordButton } from './RecordButton';
-import { useDayLabel } from './useDayLabel';
 import { Thumbnail } from '../../components/photo/Thumbnail';
 import { Text } from '../../components/Text';
 import type { Plan } from '../../domain/plan';
 import { getProgress } from '../../domain/progress';
 import { useRecordPhoto } from '../../state/useRecordPhoto';
 import { spacing } from '../../theme/layout';
+import { ProgressPill } from './ProgressPill';
+import { RecordButton } from './RecordButton';
+import { useDayLabel } from './useDayLabel';
 
 export const PlanTile = memo(function PlanTile({ plan }: { plan: Plan }): ReactNode {
   const { t } = useTranslation();

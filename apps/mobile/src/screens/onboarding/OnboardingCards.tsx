@@ -2,8 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PageDots } from './PageDots';
-import { SamplePhoto } from './SamplePhoto';
 import { Button } from '../../components/Button';
 import { Entering } from '../../components/Entering';
 import { IconButton } from '../../components/IconButton';
@@ -16,6 +14,8 @@ import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/layout';
+import { PageDots } from './PageDots';
+import { SamplePhoto } from './SamplePhoto';
 
 const CARDS: (keyof Preferences)[] = ['stepSize', 'voice', 'language'];
 

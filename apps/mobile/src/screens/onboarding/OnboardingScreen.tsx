@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { OnboardingCards } from './OnboardingCards';
 import { DEFAULT_PREFERENCES, type Preferences } from '../../domain/settings';
 import { LanguageProvider } from '../../i18n/LanguageProvider';
 import { useSettingsStore } from '../../state/StoresProvider';
 import { useWriteGuard } from '../shared/useWriteGuard';
+import { OnboardingCards } from './OnboardingCards';
 
 export function OnboardingScreen(): ReactNode {
   const [preferences, setPreferences] = useState(DEFAULT_PREFERENCES);

@@ -2,12 +2,6 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BillingBanner } from './BillingBanner';
-import { PackagePicker } from './PackagePicker';
-import { PaywallOffer } from './PaywallOffer';
-import { PurchaseButton } from './PurchaseButton';
-import { useBillingPackages } from './useBillingPackages';
-import { useCheckout } from './useCheckout';
 import { Button } from '../../components/Button';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { IconButton } from '../../components/IconButton';
@@ -17,6 +11,12 @@ import { Spinner } from '../../components/Spinner';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccessStore } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
+import { BillingBanner } from './BillingBanner';
+import { PackagePicker } from './PackagePicker';
+import { PaywallOffer } from './PaywallOffer';
+import { PurchaseButton } from './PurchaseButton';
+import { useBillingPackages } from './useBillingPackages';
+import { useCheckout } from './useCheckout';
 
 export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();

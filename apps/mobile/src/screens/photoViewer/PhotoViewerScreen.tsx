@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { StepCaption } from './StepCaption';
-import { ZoomablePhoto } from './ZoomablePhoto';
 import { IconButton } from '../../components/IconButton';
 import { Xmark } from '../../components/icons';
 import { getMarkers } from '../../components/photo/markers';
@@ -16,6 +14,8 @@ import { usePlan } from '../../state/usePlan';
 import { useRecordPhoto } from '../../state/useRecordPhoto';
 import { photoColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { StepCaption } from './StepCaption';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 export function PhotoViewerScreen({
   navigation,

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { constrainRect, scaleRect } from './zoomGeometry';
 import type { Marker } from '../../components/photo/markers';
 import { PhotoCanvas } from '../../components/photo/PhotoCanvas';
 import { getContainedRect, type Size } from '../../domain/geometry';
 import type { Photo } from '../../domain/plan';
 import { durationsMs } from '../../theme/motion';
 import { useIsMotionReduced } from '../../theme/ReducedMotionProvider';
+import { constrainRect, scaleRect } from './zoomGeometry';
 
 const MAX_ZOOM = 6;
 const DOUBLE_TAP_ZOOM = 2.5;

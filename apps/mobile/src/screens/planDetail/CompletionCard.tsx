@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePlanSharing } from './usePlanSharing';
 import { Button } from '../../components/Button';
 import { Entering } from '../../components/Entering';
 import { Camera, ShareIos } from '../../components/icons';
@@ -15,6 +14,7 @@ import { useLanguage } from '../../i18n/LanguageProvider';
 import { useSettingsStore } from '../../state/StoresProvider';
 import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
+import { usePlanSharing } from './usePlanSharing';
 
 /** Shows only for a completed plan. */
 export function CompletionCard({

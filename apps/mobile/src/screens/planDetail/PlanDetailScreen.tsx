@@ -1,14 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { CompletionCard } from './CompletionCard';
-import { PlanHeader } from './PlanHeader';
-import { PlanIntroduction, PlanSummary } from './PlanIntroduction';
-import { PlanMenu } from './PlanMenu';
-import { PlanPhoto } from './PlanPhoto';
-import { RecipeCarousel } from './RecipeCarousel';
-import { StepList } from './StepList';
-import { useStepSelection } from './useStepSelection';
 import { useOverlay } from '../../components/overlay/OverlayProvider';
 import { ScreenBody } from '../../components/Screen';
 import { getRecipes, getRecipeSteps } from '../../domain/recipes';
@@ -20,6 +12,14 @@ import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
 import { useStepToggle } from '../shared/useStepToggle';
 import { useToastCleanup } from '../shared/useToastCleanup';
+import { CompletionCard } from './CompletionCard';
+import { PlanHeader } from './PlanHeader';
+import { PlanIntroduction, PlanSummary } from './PlanIntroduction';
+import { PlanMenu } from './PlanMenu';
+import { PlanPhoto } from './PlanPhoto';
+import { RecipeCarousel } from './RecipeCarousel';
+import { StepList } from './StepList';
+import { useStepSelection } from './useStepSelection';
 
 /** A longer title scrolls with the steps instead of taking their room. */
 const MAX_FIXED_TITLE_LENGTH = 44;

@@ -41,6 +41,7 @@ export function PlanHeader({ plan, onFocus }: { plan: Plan; onFocus: () => void 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingTop: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  titleRow: { minHeight: sizes.touchTarget },
-  title: { flex: 1 },
+  titleRow: { flexWrap: 'wrap', alignContent: 'center', minHeight: sizes.touchTarget },
+  // With large text the button moves to its own line instead of narrowing the title further.
+  title: { flexGrow: 1, flexBasis: '57%' },
 });

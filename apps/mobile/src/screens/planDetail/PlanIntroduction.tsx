@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatSubjectName } from './metaText';
-import { PlantCard } from './PlantCard';
 import { Banner } from '../../components/Banner';
 import { InfoCircle } from '../../components/icons';
 import { Text } from '../../components/Text';
 import type { Plan } from '../../domain/plan';
+import { formatSubjectName } from './metaText';
+import { PlantCard } from './PlantCard';
 
 /** What a plan says before its steps: the plant's card, the place's story or the summary, then any notes. */
 export function PlanIntroduction({ plan }: { plan: Plan }): ReactNode {

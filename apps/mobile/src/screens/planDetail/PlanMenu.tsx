@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RenameDialog } from './RenameDialog';
-import { usePlanSharing } from './usePlanSharing';
 import { EditPencil, ShareIos, TaskList, Trash, Undo } from '../../components/icons';
 import { ListGroup } from '../../components/ListGroup';
 import { ConfirmDialog } from '../../components/overlay/ConfirmDialog';
@@ -14,6 +12,8 @@ import { resetProgress } from '../../domain/progress';
 import { useRecordsStore } from '../../state/StoresProvider';
 import { DeleteRecordDialog } from '../shared/DeleteRecordDialog';
 import { useWriteGuard } from '../shared/useWriteGuard';
+import { RenameDialog } from './RenameDialog';
+import { usePlanSharing } from './usePlanSharing';
 
 type PlanMenuProps = { plan: Plan; onEditSteps: () => void; onDeleted: () => void };
 

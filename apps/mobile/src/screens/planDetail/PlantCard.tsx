@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatSubjectName } from './metaText';
 import { Card } from '../../components/Card';
 import { Droplet, Soil, SunLight } from '../../components/icons';
 import { IconTile, type TonedIcon } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { type CareAspect, getCareInstructions, type PlanMeta } from '../../domain/planMeta';
 import { spacing } from '../../theme/layout';
+import { formatSubjectName } from './metaText';
 
 const CARE_ICONS: Record<CareAspect, TonedIcon> = {
   watering: { icon: Droplet, tone: 'blue' },

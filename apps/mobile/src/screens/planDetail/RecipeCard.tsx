@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatAllergenWarning, formatDuration, formatIngredient } from './metaText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,6 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import type { Recipe } from '../../domain/planMeta';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
+import { formatAllergenWarning, formatDuration, formatIngredient } from './metaText';
 
 type RecipeCardProps = {
   recipe: Recipe;

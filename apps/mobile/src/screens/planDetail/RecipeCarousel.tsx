@@ -7,7 +7,6 @@ import {
   View,
 } from 'react-native';
 
-import { RecipeCard } from './RecipeCard';
 import type { Plan } from '../../domain/plan';
 import type { Recipe } from '../../domain/planMeta';
 import { selectRecipe } from '../../domain/progress';
@@ -16,6 +15,7 @@ import { useRecordsStore } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
 import { useIsMotionReduced } from '../../theme/ReducedMotionProvider';
 import { useWriteGuard } from '../shared/useWriteGuard';
+import { RecipeCard } from './RecipeCard';
 
 /** How much narrower than the screen's content a card is, so that the next one shows. */
 const NEXT_CARD_PREVIEW_WIDTH = 32;

@@ -2,13 +2,13 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StepRow } from './StepRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { Step } from '../../domain/plan';
 import { getStartedGroup } from '../../domain/stepGroups';
 import type { Topic } from '../../domain/topic';
 import { spacing } from '../../theme/layout';
 import { formatGroupHeading } from '../shared/formatGroupHeading';
+import { StepRow } from './StepRow';
 
 type StepListProps = {
   topic: Topic;

@@ -1,16 +1,16 @@
 import type { TFunction } from 'i18next';
 
+import type { Plan, Step } from '../../domain/plan';
+import { getCareInstructions, type PlanMeta, type Recipe } from '../../domain/planMeta';
+import { getCountedSteps } from '../../domain/progress';
+import { getStartedGroup } from '../../domain/stepGroups';
+import { formatGroupHeading } from '../shared/formatGroupHeading';
 import {
   formatAllergenWarning,
   formatDuration,
   formatIngredient,
   formatSubjectName,
 } from './metaText';
-import type { Plan, Step } from '../../domain/plan';
-import { getCareInstructions, type PlanMeta, type Recipe } from '../../domain/planMeta';
-import { getCountedSteps } from '../../domain/progress';
-import { getStartedGroup } from '../../domain/stepGroups';
-import { formatGroupHeading } from '../shared/formatGroupHeading';
 
 const DETAIL_INDENT = '    ';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatChecklist } from './formatChecklist';
 import type { Plan } from '../../domain/plan';
 import { useSystemActions } from '../shared/useSystemActions';
+import { formatChecklist } from './formatChecklist';
 
 /** Returns a function that opens the share sheet. The checklist's labels are in the plan's language. */
 export function usePlanSharing(plan: Plan): () => void {

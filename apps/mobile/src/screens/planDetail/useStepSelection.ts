@@ -39,6 +39,11 @@ export function useStepSelection(isPlanCompleted: boolean): StepSelection {
     );
   }, []);
 
+  const revealStep = useCallback(
+    (stepId: string) => setSelection({ stepId, shouldScroll: true }),
+    [],
+  );
+
   // Completion, here or in Focus, returns to the overview and to the completion card at the top.
   useFocusEffect(
     useCallback(() => {
@@ -51,7 +56,7 @@ export function useStepSelection(isPlanCompleted: boolean): StepSelection {
   return {
     selectedStepId: selection?.stepId ?? null,
     toggleSelection,
-    revealStep: (stepId) => setSelection({ stepId, shouldScroll: true }),
+    revealStep,
     scrollViewRef,
     contentRef,
     selectedRowRef,

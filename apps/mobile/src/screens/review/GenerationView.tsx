@@ -2,9 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { GenerationProgress } from './generation';
-import { StreamedSteps } from './StreamedSteps';
-import { SweepLine } from './SweepLine';
 import { Button } from '../../components/Button';
 import type { Marker } from '../../components/photo/markers';
 import { PinnedPhoto } from '../../components/photo/PinnedPhoto';
@@ -14,6 +11,9 @@ import type { Photo, StepContent } from '../../domain/plan';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { radii } from '../../theme/layout';
+import type { GenerationProgress } from './generation';
+import { StreamedSteps } from './StreamedSteps';
+import { SweepLine } from './SweepLine';
 
 type GenerationViewProps = { photo: Photo; progress: GenerationProgress; onCancel: () => void };
 

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { PhotoState } from './reviewPhotoStore';
 import { EmptyState } from '../../components/EmptyState';
 import { MissingPhoto } from '../../components/photo/MissingPhoto';
 import { PhotoBackdrop, PhotoImage } from '../../components/photo/PhotoImage';
 import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
+import type { PhotoState } from './reviewPhotoStore';
 
 /** The whole photo in a frame that is at most as tall as the viewfinder. */
 export function PhotoPreview({ photo }: { photo: PhotoState }): ReactNode {

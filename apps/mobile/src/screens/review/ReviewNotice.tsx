@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { GenerationFailure } from './generation';
 import { AlertBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -10,6 +9,7 @@ import { Crown, Lock, WifiOff } from '../../components/icons';
 import { Text } from '../../components/Text';
 import { useQuota } from '../../state/useQuota';
 import { spacing } from '../../theme/layout';
+import type { GenerationFailure } from './generation';
 
 type ReviewNoticeProps = {
   failure?: GenerationFailure;

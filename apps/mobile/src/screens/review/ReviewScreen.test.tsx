@@ -6,6 +6,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import {
   advanceTime,
   dismissScreen,
+  doubleTapAcrossButtons,
   doubleTapButton,
   launchApp,
   makePlan,
@@ -225,6 +226,7 @@ describe('with a full disk', () => {
 
     clearFaults();
     setConnected(false);
+    await advanceTime(1000);
     await pressButton('Retry');
 
     expect(server.generations).toHaveLength(1);

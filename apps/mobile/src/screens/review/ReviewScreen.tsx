@@ -2,11 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GenerationView } from './GenerationView';
-import { PhotoPreview } from './PhotoPreview';
-import { ReviewNotice } from './ReviewNotice';
-import { usePlanGeneration } from './usePlanGeneration';
-import { useReviewPhoto } from './useReviewPhoto';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { useToast } from '../../components/feedback/ToastProvider';
@@ -19,6 +14,11 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useIsOffline } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
 import { useWriteGuard } from '../shared/useWriteGuard';
+import { GenerationView } from './GenerationView';
+import { PhotoPreview } from './PhotoPreview';
+import { ReviewNotice } from './ReviewNotice';
+import { usePlanGeneration } from './usePlanGeneration';
+import { useReviewPhoto } from './useReviewPhoto';
 
 export function ReviewScreen({ navigation, route }: RootScreenProps<'Review'>): ReactNode {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { type FailedGeneration, type GenerationProgress, runGeneration } from './generation';
 import type { Draft } from '../../domain/plan';
 import { useLanguage } from '../../i18n/LanguageProvider';
 import type { RootNavigation } from '../../navigation/routes';
 import { canCreatePlan } from '../../state/stores';
 import { useServices, useStores } from '../../state/StoresProvider';
+import { type FailedGeneration, type GenerationProgress, runGeneration } from './generation';
 
-export type GenerationState =
+type GenerationState =
   { status: 'idle' | 'preparing' | 'awaitingPaywall' } | GenerationProgress | FailedGeneration;
 
 type PlanGeneration = {

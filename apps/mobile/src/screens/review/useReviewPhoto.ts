@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { createReviewPhotoStore, type ReviewPhoto } from './reviewPhotoStore';
 import type { ReviewSource } from '../../navigation/routes';
 import { useServices, useStores } from '../../state/StoresProvider';
+import { createReviewPhotoStore, type ReviewPhoto } from './reviewPhotoStore';
 
 /** Re-encodes the photo while the user looks at it, and deletes its temporary file when Review closes. */
 export function useReviewPhoto(source: ReviewSource): ReviewPhoto {

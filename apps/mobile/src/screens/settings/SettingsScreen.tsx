@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DataGroup } from './DataGroup';
-import { PreferencesGroup } from './PreferencesGroup';
-import { ProStatusCard } from './ProStatusCard';
-import { SubscriptionGroup } from './SubscriptionGroup';
 import { Screen, ScreenBody, ScreenHeader } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { useTabBarInset } from '../../hooks/useBottomInset';
 import type { TabScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/layout';
+import { DataGroup } from './DataGroup';
+import { PreferencesGroup } from './PreferencesGroup';
+import { ProStatusCard } from './ProStatusCard';
+import { SubscriptionGroup } from './SubscriptionGroup';
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();

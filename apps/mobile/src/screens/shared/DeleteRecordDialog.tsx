@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useWriteGuard } from './useWriteGuard';
 import { ConfirmDialog } from '../../components/overlay/ConfirmDialog';
 import { Thumbnail } from '../../components/photo/Thumbnail';
 import type { PlanRecord } from '../../domain/plan';
 import { useRecordsStore } from '../../state/StoresProvider';
 import { useRecordPhoto } from '../../state/useRecordPhoto';
+import { useWriteGuard } from './useWriteGuard';
 
 export function DeleteRecordDialog({
   record,

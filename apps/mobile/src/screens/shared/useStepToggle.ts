@@ -2,7 +2,6 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWriteGuard } from './useWriteGuard';
 import { useCelebration } from '../../components/feedback/CelebrationProvider';
 import type { ToastPlacement } from '../../components/feedback/Toast';
 import { useToast } from '../../components/feedback/ToastProvider';
@@ -10,6 +9,7 @@ import type { Step } from '../../domain/plan';
 import { getProgress, setStepDone } from '../../domain/progress';
 import { announceMessage } from '../../hooks/useAnnouncement';
 import { useRecordsStore, useSettingsStore } from '../../state/StoresProvider';
+import { useWriteGuard } from './useWriteGuard';
 
 /**
  * Returns a function that ticks or unticks a step. Once a tick is stored it shows the cheer, and
