@@ -13,7 +13,7 @@ import { Screen } from './components/Screen';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/crash/CrashScreen';
-import { ReadFailure } from './screens/shared/ReadFailure';
+import { ReadFailure } from './screens/common/ReadFailure';
 import type { Services } from './services/services';
 import { StoresProvider, useSettingsStore } from './state/StoresProvider';
 import { useLaunch } from './state/useLaunch';

@@ -114,3 +114,20 @@ func assertPortableSchema(t *testing.T, schema map[string]any) {
 		}
 	}
 }
+
+func TestSystemMessageStatesTheTopicRules(t *testing.T) {
+	for rule, expected := range map[string]string{
+		"tidy order":           "easiest wins first",
+		"cook ingredients":     "use only that food, plus salt, oil and water",
+		"homework level":       "explanation at middle-school level",
+		"homework above level": "set meta.isAboveLevel",
+	} {
+		t.Run(rule, func(t *testing.T) {
+			assert.Contains(t, loadPrompt(t, "xyxy_1000").systemMessage, expected)
+		})
+	}
+}
+
+func TestUserMessageAsksForShortPlainQuietCheers(t *testing.T) {
+	assert.Contains(t, buildModelRequest(t, Request{Voice: "quiet"}).UserMessage, "plain words, with no exclamation mark")
+}

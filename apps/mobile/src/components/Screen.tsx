@@ -3,9 +3,8 @@ import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '../hooks/useBottomInset';
-import { useIsSettled } from '../hooks/useIsSettled';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { sizes, spacing } from '../theme/layout';
-import { durationsMs } from '../theme/motion';
 import { createThemedStyles } from '../theme/useTheme';
 
 type ContainerProps = { children: ReactNode };
@@ -46,7 +45,7 @@ type ScreenFooterProps = ContainerProps & {
 };
 
 export function ScreenFooter({ actionKey, children }: ScreenFooterProps): ReactNode {
-  const isInteractive = useIsSettled(actionKey, durationsMs.doubleTap);
+  const isIgnoringTaps = useDoubleTapGuard(actionKey);
   const styles = useStyles();
   const bottomInset = useBottomInset();
   return (
@@ -54,7 +53,7 @@ export function ScreenFooter({ actionKey, children }: ScreenFooterProps): ReactN
       style={[
         styles.footer,
         { paddingBottom: bottomInset },
-        !isInteractive && styles.nonInteractive,
+        isIgnoringTaps && styles.nonInteractive,
       ]}
     >
       {children}

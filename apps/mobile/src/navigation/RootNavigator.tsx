@@ -28,7 +28,6 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
         screenOptions={{

@@ -104,6 +104,22 @@ describe('entitlement', () => {
     expect(getAccess().isPro).toBe(true);
   });
 
+  test('of two overlapping checks, the later one decides', async () => {
+    const { billing, getAccess } = await loadAccess();
+    const replies = [await billing.getEntitlement(), await billing.purchase('pro.yearly')];
+    billing.getEntitlement = async () => replies.shift();
+
+    await Promise.all([getAccess().refreshEntitlement(), getAccess().refreshEntitlement()]);
+
+    expect(getAccess().isPro).toBe(true);
+  });
+
+  test('a purchase that the store has not confirmed is pending', async () => {
+    const { billing, getAccess } = await loadAccess();
+    billing.purchase = billing.getEntitlement;
+    await expect(getAccess().purchasePackage('pro.yearly')).resolves.toBe('pending');
+  });
+
   test('a purchase counts even when its cache cannot be written', async () => {
     const { getAccess } = await loadAccess();
     failWrites();

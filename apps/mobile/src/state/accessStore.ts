@@ -35,12 +35,17 @@ export function createAccessStore({
   api,
   billing,
 }: Pick<Services, 'api' | 'billing'>): StoreApi<AccessState> {
+  let replyCount = 0;
+  let acceptedReplyNumber = 0;
+
   return createStore<AccessState>((set, get) => {
     function setEntitlement(entitlement: Entitlement | null): void {
       set({ entitlement, isPro: isProActive(entitlement, new Date()) });
     }
 
-    async function acceptEntitlement(reply: Entitlement): Promise<void> {
+    async function acceptEntitlement(reply: Entitlement, replyNumber: number): Promise<void> {
+      if (replyNumber < acceptedReplyNumber) return;
+      acceptedReplyNumber = replyNumber;
       const entitlement = { ...reply, checkedAt: new Date().toISOString() };
       setEntitlement(entitlement);
       // A purchase stays valid when its cache cannot be written; the next check writes it again.
@@ -48,10 +53,9 @@ export function createAccessStore({
     }
 
     async function checkEntitlement(): Promise<void> {
-      const entitlementAtStart = get().entitlement;
-      const reply = await billing.getEntitlement();
-      // A purchase that finished during the check is newer than this reply.
-      if (get().entitlement === entitlementAtStart) await acceptEntitlement(reply);
+      // Numbered before the request, so that a slow reply cannot undo a later purchase or check.
+      const replyNumber = ++replyCount;
+      await acceptEntitlement(await billing.getEntitlement(), replyNumber);
     }
 
     async function fetchFreePlans(): Promise<void> {
@@ -88,7 +92,7 @@ export function createAccessStore({
         try {
           const reply = await billing.purchase(packageId);
           if (reply === 'cancelled') return 'cancelled';
-          await acceptEntitlement(reply);
+          await acceptEntitlement(reply, ++replyCount);
           return reply.isPro ? 'activated' : 'pending';
         } catch (error) {
           return classifyBillingError(error);
@@ -98,7 +102,7 @@ export function createAccessStore({
       async restorePurchases() {
         try {
           const reply = await billing.restore();
-          await acceptEntitlement(reply);
+          await acceptEntitlement(reply, ++replyCount);
           return reply.isPro ? 'activated' : 'nothingToRestore';
         } catch (error) {
           return classifyBillingError(error);

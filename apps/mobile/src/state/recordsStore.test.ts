@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 
 import { buildContent, buildDraft, buildPlan, buildSteps } from '../../test/support/builders';
 import { asyncStorageModule, storedValues } from '../../test/support/fakes/asyncStorage';
-import { failReads, failWrites } from '../../test/support/fakes/faults';
+import { failReads, failWrites, faults } from '../../test/support/fakes/faults';
 import { writeImageFile } from '../../test/support/fakes/files';
 import { createEncodedPhoto, loadStores } from '../../test/support/services';
 import {
@@ -78,6 +78,17 @@ describe('writing', () => {
     await expect(getRecords().savePlan(buildDraft(), buildContent(), 'en')).rejects.toThrow();
 
     expect(getStoredRecords()).toEqual([buildDraft()]);
+  });
+
+  test('a plan that cannot be rolled back either is reported as saved', async () => {
+    seedRecords([buildDraft()]);
+    const getRecords = await loadRecords();
+    // The first write succeeds and makes every later one fail.
+    faults.beforeWrite = () => failWrites();
+
+    const plan = await getRecords().savePlan(buildDraft(), buildContent(), 'en');
+
+    expect(getStoredRecords()).toEqual([plan]);
   });
 });
 

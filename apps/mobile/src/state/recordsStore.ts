@@ -149,8 +149,9 @@ export function createRecordsStore({
           try {
             await incrementPlansCreated();
           } catch (error) {
-            await storeRecord(draft);
-            throw error;
+            const [rollback] = await Promise.allSettled([storeRecord(draft)]);
+            // When the rollback fails too, the plan is stored, so it is reported as saved.
+            if (rollback.status === 'fulfilled') throw error;
           }
           return plan;
         }),

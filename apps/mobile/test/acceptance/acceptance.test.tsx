@@ -65,6 +65,7 @@ test('Onboarding saves choices', async () => {
   });
   expect(screen.getByRole('heading', { name: 'Despeja tu mesa' })).toBeOnTheScreen();
   expect(screen.getAllByRole('checkbox')).toHaveLength(4);
+  expect(getStoredPlan().language).toBe('es');
 });
 
 test('Camera permission denied', async () => {

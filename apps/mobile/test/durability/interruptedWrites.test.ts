@@ -58,13 +58,17 @@ const FAULT_KINDS = {
     writeNumber > faultNumber,
 };
 
+function seedLibrary() {
+  seedSettings({ plansCreated: 2 });
+  seedRecords([buildPlan({ doneCount: 1 }), buildPlan({ id: 'plan-2' }), buildDraft()]);
+}
+
 /** Runs an operation on a seeded library and returns the number of writes that it attempted. */
 async function runWithFault(
   runOperation,
   shouldFail: (writeNumber: number) => boolean,
 ): Promise<number> {
-  seedSettings({ plansCreated: 2 });
-  seedRecords([buildPlan({ doneCount: 1 }), buildPlan({ id: 'plan-2' }), buildDraft()]);
+  seedLibrary();
   const { recordsStore } = await loadStores();
   let writeCount = 0;
   faults.beforeWrite = faults.beforeDelete = () => {
@@ -96,6 +100,17 @@ describe.each(OPERATIONS)('$name', ({ writeCount, runOperation }) => {
     expect(await runWithFault(runOperation, () => false)).toBe(writeCount);
   });
 
+  test('is whole after a termination that follows its last write', async () => {
+    seedLibrary();
+    const { recordsStore } = await loadStores();
+    const recordsBefore = recordsStore.getState().records;
+    await runOperation(recordsStore.getState());
+
+    const records = await expectConsistentRestart();
+    expect(records).toEqual(recordsStore.getState().records);
+    expect(records).not.toEqual(recordsBefore);
+  });
+
   test.each(listFaults(writeCount))('loses nothing when write %i %s', async (faultNumber, kind) => {
     await runWithFault(runOperation, (writeNumber) => FAULT_KINDS[kind](writeNumber, faultNumber));
 
@@ -106,6 +121,7 @@ describe.each(OPERATIONS)('$name', ({ writeCount, runOperation }) => {
     expect(records.get('plan-1').steps[0].done).toBe(true);
     expect(records.get('draft-1')).toEqual(buildDraft());
     expect(getPlansCreated()).toBeLessThanOrEqual(2 + newPlanCount);
+    expect(getPlansCreated()).toBeGreaterThanOrEqual(2);
   });
 });
 

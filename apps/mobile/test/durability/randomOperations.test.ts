@@ -108,13 +108,10 @@ test('random operations, failures and restarts leave the state that a simple mod
           failWrites();
           failDeletes();
         }
-        await Promise.allSettled([
-          OPERATIONS[command.operation](
-            stores.recordsStore.getState(),
-            model,
-            chooseTarget(model, command),
-          ),
-        ]);
+        const target = chooseTarget(model, command);
+        const lacksStep = command.operation.includes('Step') && target.stepId === undefined;
+        const result = OPERATIONS[command.operation](stores.recordsStore.getState(), model, target);
+        await (command.shouldFail || lacksStep ? Promise.allSettled([result]) : result);
         clearFaults();
         if (command.shouldRestart) stores = await loadStores();
         expectStoreMatchesModel(stores.recordsStore.getState(), model);

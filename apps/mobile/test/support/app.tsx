@@ -19,10 +19,16 @@ export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Renders the next screen, then waits so that a press does not count as half of a double tap. */
+async function waitUntilInteractive() {
+  await advanceTime(0);
+  await advanceTime(durationsMs.doubleTap);
+}
+
 /** Renders the app on whatever is stored, which at the start of a test is nothing. */
 export async function renderApp(billing?: Billing) {
   render(<App services={createTestServices(billing)} />);
-  await advanceTime();
+  await waitUntilInteractive();
 }
 
 /** Renders the app for a user who has finished onboarding. */
@@ -39,9 +45,7 @@ export async function restartApp(billing?: Billing) {
 
 export async function pressControl(role: Role, name: string | RegExp) {
   await userEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-  // Without this delay the next press would count as the second half of a double tap.
-  await advanceTime(durationsMs.doubleTap);
+  await waitUntilInteractive();
 }
 
 export function pressButton(name: string | RegExp) {

@@ -1,5 +1,5 @@
 import { getPendingResultAsync } from 'expo-image-picker';
-import { AccessibilityInfo, Share } from 'react-native';
+import { AccessibilityInfo, Dimensions, Share } from 'react-native';
 
 import { storedValues } from './fakes/asyncStorage';
 import { resetCamera } from './fakes/camera';
@@ -19,6 +19,7 @@ beforeEach(() => {
   resetCamera();
   resetServer();
   setDeviceLocales(['en-US']);
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   jest.mocked(getPendingResultAsync).mockResolvedValue(null);
   jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(false);
   Share.share = jest.fn(async () => ({ action: Share.sharedAction }));

@@ -161,6 +161,19 @@ describe('picker', () => {
     expect(screen.getByText('This photo can’t be opened')).toBeOnTheScreen();
   });
 
+  test('a slow pick does not replace a photo that was taken meanwhile', async () => {
+    jest.mocked(launchImageLibraryAsync).mockImplementation(async () => {
+      await new Promise((resolve) => setTimeout(resolve, 5000));
+      return createPickerResult({ width: 800, height: 600 });
+    });
+    await launchApp();
+    await pressButton('Choose a photo');
+    await pressButton('Take photo');
+    await advanceTime(5000);
+    await pressButton('Make plan');
+    expect(getStoredPlan().photoWidth).toBe(1200);
+  });
+
   test('a pick that Android interrupted opens in Review at the next launch', async () => {
     jest
       .mocked(getPendingResultAsync)

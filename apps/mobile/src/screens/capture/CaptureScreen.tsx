@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import type { TopicHint } from '../../domain/topic';
 import { useTabBarInset } from '../../hooks/useBottomInset';
 import type { TabScreenProps } from '../../navigation/routes';
+import { useServices } from '../../state/StoresProvider';
 import { useQuota } from '../../state/useQuota';
 import { spacing } from '../../theme/layout';
 import { LiveCamera } from './LiveCamera';
@@ -18,12 +19,18 @@ import { usePhotoPicker } from './usePhotoPicker';
 
 export function CaptureScreen({ navigation }: TabScreenProps<'Capture'>): ReactNode {
   const { t } = useTranslation();
+  const { photoStore } = useServices();
   const quota = useQuota();
   const tabBarInset = useTabBarInset();
   const [topicHint, setTopicHint] = useState<TopicHint>('auto');
   const { permission, requestPermission } = useCameraPermission();
 
   function openReview(uri: string): void {
+    // A slow pick or capture can finish after the user has opened a screen above the tabs.
+    if (!navigation.getParent()?.isFocused()) {
+      photoStore.deleteTemporaryFile(uri);
+      return;
+    }
     navigation.push('Review', { source: { kind: 'file', uri, topicHint } });
   }
 

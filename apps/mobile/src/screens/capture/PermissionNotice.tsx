@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { CameraPermission } from '../../services/camera';
-import { useSystemActions } from '../shared/useSystemActions';
+import { useSystemActions } from '../common/useSystemActions';
 import { CameraFallback } from './CameraFallback';
 
 type PermissionNoticeProps = {

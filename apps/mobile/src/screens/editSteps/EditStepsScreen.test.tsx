@@ -107,6 +107,22 @@ test('the last step cannot be deleted', async () => {
   expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
 });
 
+test('deleting every step of a recipe leaves the other recipes', async () => {
+  await openEditor(buildPlan(buildCookContent()));
+  await chooseStepOption(1, 'Delete');
+  await chooseStepOption(1, 'Delete');
+  expect(getStoredStepTexts()).toEqual(['Roast the carrots']);
+  expect(screen.queryByText('Omelette')).not.toBeOnTheScreen();
+});
+
+test.each(['Delete', 'Move down'])('a failed %s is reverted and reported', async (option) => {
+  await openEditor();
+  failWrites();
+  await chooseStepOption(1, option);
+  expect(screen.getByRole('button', { name: 'Step 1: Bin the paper' })).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t save that. Please try again.')).toBeOnTheScreen();
+});
+
 test('an edit that completes the plan plays no confetti', async () => {
   await openEditor(buildPlan({ doneCount: 2 }));
   await chooseStepOption(3, 'Delete');

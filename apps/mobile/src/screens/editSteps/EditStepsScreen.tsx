@@ -11,10 +11,11 @@ import { Screen, ScreenFooter } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TitleBar } from '../../components/TitleBar';
 import type { Step } from '../../domain/plan';
+import { getRecipes } from '../../domain/recipes';
 import type { RootScreenProps } from '../../navigation/routes';
 import { usePlan } from '../../state/usePlan';
 import { spacing } from '../../theme/layout';
-import { useToastCleanup } from '../shared/useToastCleanup';
+import { useToastCleanup } from '../common/useToastCleanup';
 import { DRAG_DELAY_MS, EditableStepRow } from './EditableStepRow';
 import { StepDialog } from './StepDialog';
 import { StepMenu } from './StepMenu';
@@ -23,8 +24,10 @@ import { useStepEditor } from './useStepEditor';
 export function EditStepsScreen({ navigation, route }: RootScreenProps<'EditSteps'>): ReactNode {
   const { t } = useTranslation();
   const { showOverlay } = useOverlay();
-  const { planId, recipeName } = route.params;
-  const plan = usePlan(planId);
+  const plan = usePlan(route.params.planId);
+  // After a recipe's last step is deleted, the editor shows the whole plan.
+  const recipeName =
+    getRecipes(plan).find(({ name }) => name === route.params.recipeName)?.name ?? null;
   const editor = useStepEditor(plan, recipeName);
   // Waiting for the long press keeps the list from taking the swipe-back gesture.
   const [dragGesture] = useState(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 60));

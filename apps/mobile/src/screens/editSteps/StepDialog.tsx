@@ -10,7 +10,7 @@ import {
   type StepTextFields,
 } from '../../domain/stepEditing';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
-import { useWriteGuard } from '../shared/useWriteGuard';
+import { useWriteGuard } from '../common/useWriteGuard';
 
 type StepDialogProps = {
   title: string;

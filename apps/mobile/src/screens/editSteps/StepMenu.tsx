@@ -42,7 +42,7 @@ export function StepMenu({
           />
         )}
       </ListGroup>
-      {stepCount > 1 ? (
+      {editor.canDeleteStep ? (
         <ListGroup>
           <MenuRow
             icon={Trash}

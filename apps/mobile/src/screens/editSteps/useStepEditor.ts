@@ -13,11 +13,12 @@ import {
 } from '../../domain/stepEditing';
 import { announceMessage } from '../../hooks/useAnnouncement';
 import { useRecordsStore } from '../../state/StoresProvider';
-import { useWriteGuard } from '../shared/useWriteGuard';
+import { useWriteGuard } from '../common/useWriteGuard';
 
 export type StepEditor = {
   /** The steps being edited. The indexes of `moveStep` refer to this list. */
   steps: Step[];
+  canDeleteStep: boolean;
   addStep: (textFields: StepTextFields) => Promise<unknown>;
   editStep: (step: Step, textFields: StepTextFields) => Promise<unknown>;
   moveStep: (fromIndex: number, toIndex: number) => void;
@@ -48,6 +49,7 @@ export function useStepEditor(plan: Plan, recipeName: string | null): StepEditor
 
   return {
     steps,
+    canDeleteStep: plan.steps.length > 1,
 
     addStep(textFields) {
       const order = Math.max(...steps.map((step) => step.order)) + 1;

@@ -9,6 +9,7 @@ import {
 } from '../../../test/support/app';
 import { buildCookContent, buildPlan, buildStep, NOW } from '../../../test/support/builders';
 import { failWrites } from '../../../test/support/fakes/faults';
+import { getPhotoRect } from '../../../test/support/photoRect';
 import type { Plan } from '../../domain/plan';
 import { selectRecipe } from '../../domain/progress';
 
@@ -25,6 +26,7 @@ test('opens on the first unticked step, zoomed to its region', async () => {
   await openFocus(buildPlan({ doneCount: 1 }));
   expectCurrentStep('Rinse the mug');
   expect(screen.getByRole('img', { name: 'Area of step 2' })).toBeOnTheScreen();
+  expect(getPhotoRect().width).toBeGreaterThan(1.5 * 390);
 });
 
 test('shows the step that is up next', async () => {

@@ -11,7 +11,7 @@ import type { Topic } from '../../domain/topic';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/layout';
-import { formatGroupHeading } from '../shared/formatGroupHeading';
+import { formatGroupHeading } from '../common/formatGroupHeading';
 
 export function FocusedStep({
   topic,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Plan, Step } from '../../domain/plan';
 import { getRemainingSteps } from '../../domain/progress';
-import { useStepToggle } from '../shared/useStepToggle';
+import { useStepToggle } from '../common/useStepToggle';
 
 type FocusQueue = { step?: Step; nextStep?: Step; finishStep: () => void; skipStep: () => void };
 

@@ -8,7 +8,7 @@ import { Camera } from '../../components/icons';
 import { Spinner } from '../../components/Spinner';
 import type { StatusFilter } from '../../domain/library';
 import { useRecordsStore } from '../../state/StoresProvider';
-import { ReadFailure } from '../shared/ReadFailure';
+import { ReadFailure } from '../common/ReadFailure';
 
 type LibraryPlaceholderProps = {
   filter: StatusFilter;

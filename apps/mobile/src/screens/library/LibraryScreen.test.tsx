@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import {
   getTab,
   launchApp,
+  makePlan,
   openTab,
   pressButton,
   pressControl,
@@ -129,8 +130,23 @@ test.each([
   expect(getStoredPhotoUris()).toEqual([]);
 });
 
+test('deleting the last plan ends the search', async () => {
+  await openLibrary([buildPlan({ title: 'Old shelf' })]);
+  await searchLibrary('shelf');
+  await userEvent.longPress(screen.getByRole('button', { name: 'Old shelf' }));
+  await pressButton('Delete');
+
+  await pressButton('Take a photo');
+  await makePlan();
+  await pressButton('Back');
+  await openTab('Library');
+
+  expect(getPlanTitles()).toEqual(['Clear your desk']);
+});
+
 test('of a thousand plans, only those near the screen are mounted', async () => {
   await openLibrary(Array.from({ length: 1000 }, (_, index) => buildPlan({ id: `plan-${index}` })));
   expect(screen.getByRole('heading', { name: 'Tidy, 1000' })).toBeOnTheScreen();
+  expect(getPlanTitles().length).toBeGreaterThan(0);
   expect(getPlanTitles().length).toBeLessThan(40);
 });

@@ -33,6 +33,9 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>): ReactN
     setQuery(null);
   }
 
+  // An emptied Library hides its search and filter, which would then hide the next plan.
+  if (!hasRecords && (filter !== 'all' || query !== null)) showAllPlans();
+
   return (
     <Screen>
       <LibraryHeader canSearch={hasRecords} query={query} onQueryChange={setQuery} />

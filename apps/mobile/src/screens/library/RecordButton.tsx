@@ -6,7 +6,7 @@ import { useOverlay } from '../../components/overlay/OverlayProvider';
 import { Touchable } from '../../components/Touchable';
 import type { PlanRecord } from '../../domain/plan';
 import type { RootNavigation } from '../../navigation/routes';
-import { DeleteRecordDialog } from '../shared/DeleteRecordDialog';
+import { DeleteRecordDialog } from '../common/DeleteRecordDialog';
 
 /** Opens a plan or a draft on a tap, and offers to delete it on a long press. */
 export function RecordButton({

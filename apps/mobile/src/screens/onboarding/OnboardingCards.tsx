@@ -71,7 +71,7 @@ export function OnboardingCards({
           <PreferencePicker name={card} preferences={preferences} onChange={onChange} />
         </Entering>
       </ScreenBody>
-      <ScreenFooter>
+      <ScreenFooter actionKey={card}>
         {nextCard ? (
           <Button label={t('onboarding.next')} onPress={() => setCard(nextCard)} />
         ) : (

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  doubleTapAcrossButtons,
   getTab,
   pressButton,
   pressControl,
@@ -33,6 +34,11 @@ test('Back returns to the previous card with its choice', async () => {
   await pressButton('Next');
   await pressButton('Back');
   expect(screen.getByRole('radio', { name: /Big moves/ })).toBeChecked();
+});
+
+test('a double tap on Next skips no card', async () => {
+  await doubleTapAcrossButtons('Next', 'Next');
+  expect(screen.getByText('Who cheers you on?')).toBeOnTheScreen();
 });
 
 test('each of the four voices shows a sample cheer', async () => {

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { DEFAULT_PREFERENCES, type Preferences } from '../../domain/settings';
 import { LanguageProvider } from '../../i18n/LanguageProvider';
 import { useSettingsStore } from '../../state/StoresProvider';
-import { useWriteGuard } from '../shared/useWriteGuard';
+import { useWriteGuard } from '../common/useWriteGuard';
 import { OnboardingCards } from './OnboardingCards';
 
 export function OnboardingScreen(): ReactNode {

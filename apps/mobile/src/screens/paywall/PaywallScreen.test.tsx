@@ -59,6 +59,15 @@ describe('packages', () => {
     expect(screen.getByRole('button', { name: PURCHASE_LABEL })).toBeOnTheScreen();
   });
 
+  test('Retry clears the error of an earlier Restore', async () => {
+    billing.setMode('unreachable');
+    await openFromReview();
+    await pressButton('Restore');
+    billing.setMode('succeed');
+    await pressButton('Retry');
+    expect(screen.queryByText(/Couldn’t reach the store/)).not.toBeOnTheScreen();
+  });
+
   test('a build without store billing says so', async () => {
     await openFromReview(unavailableBilling);
     expect(screen.getByText('Pro isn’t available in this version yet.')).toBeOnTheScreen();

@@ -23,7 +23,12 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
   const { showToast } = useToast();
   const isPro = useAccessStore((state) => state.isPro);
   const { catalog, selectPackage, reloadPackages } = useBillingPackages();
-  const { checkout, purchasePackage, restorePurchases } = useCheckout();
+  const { checkout, purchasePackage, restorePurchases, clearOutcome } = useCheckout();
+
+  function retryLoading(): void {
+    clearOutcome();
+    reloadPackages();
+  }
 
   // A purchase, a restore and a late entitlement check all end here.
   useEffect(() => {
@@ -80,7 +85,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>): React
           />
         )}
         {catalogFailure && catalogFailure !== 'unavailable' && (
-          <Button icon={Refresh} label={t('common.retry')} onPress={reloadPackages} />
+          <Button icon={Refresh} label={t('common.retry')} onPress={retryLoading} />
         )}
       </ScreenFooter>
     </Screen>

@@ -11,6 +11,7 @@ type Checkout = {
   checkout: CheckoutState;
   purchasePackage: (packageId: string) => void;
   restorePurchases: () => void;
+  clearOutcome: () => void;
 };
 
 export function useCheckout(): Checkout {
@@ -33,5 +34,8 @@ export function useCheckout(): Checkout {
     purchasePackage: (packageId) =>
       runTransaction('purchasing', () => accessStore.getState().purchasePackage(packageId)),
     restorePurchases: () => runTransaction('restoring', accessStore.getState().restorePurchases),
+    clearOutcome() {
+      if (checkout.status === 'finished') setCheckout({ status: 'idle' });
+    },
   };
 }

@@ -1,4 +1,4 @@
-// Gesture callbacks call these functions on the UI thread, so each is a worklet and calls no other code.
+// Gesture callbacks call these functions on the UI thread, so each is a worklet and calls only worklets.
 import type { Point, Rect, Size } from '../../domain/geometry';
 
 /** Scales `rect` by `factor` while the photo point under `focalPoint` stays where it is. */

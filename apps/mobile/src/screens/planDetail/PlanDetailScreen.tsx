@@ -10,8 +10,8 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { usePlan } from '../../state/usePlan';
 import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
-import { useStepToggle } from '../shared/useStepToggle';
-import { useToastCleanup } from '../shared/useToastCleanup';
+import { useStepToggle } from '../common/useStepToggle';
+import { useToastCleanup } from '../common/useToastCleanup';
 import { CompletionCard } from './CompletionCard';
 import { PlanHeader } from './PlanHeader';
 import { PlanIntroduction, PlanSummary } from './PlanIntroduction';
@@ -87,7 +87,7 @@ export function PlanDetailScreen({ navigation, route }: RootScreenProps<'PlanDet
                 plan={plan}
                 recipes={recipes}
                 viewedRecipe={viewedRecipe}
-                onView={setViewedRecipeName}
+                onViewedRecipeChange={setViewedRecipeName}
               />
             )}
             <PlanIntroduction plan={plan} />

@@ -10,8 +10,8 @@ import { Sheet } from '../../components/overlay/Sheet';
 import type { Plan } from '../../domain/plan';
 import { resetProgress } from '../../domain/progress';
 import { useRecordsStore } from '../../state/StoresProvider';
-import { DeleteRecordDialog } from '../shared/DeleteRecordDialog';
-import { useWriteGuard } from '../shared/useWriteGuard';
+import { DeleteRecordDialog } from '../common/DeleteRecordDialog';
+import { useWriteGuard } from '../common/useWriteGuard';
 import { RenameDialog } from './RenameDialog';
 import { usePlanSharing } from './usePlanSharing';
 

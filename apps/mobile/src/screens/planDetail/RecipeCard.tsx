@@ -22,7 +22,7 @@ type RecipeCardProps = {
   isViewed: boolean;
   /** The user chose this recipe with "Cook this one". */
   isSelected: boolean;
-  onView: () => void;
+  onTitlePress: () => void;
   /** Undefined when the plan has no other recipe to choose from. */
   onToggle?: () => void;
 };
@@ -32,7 +32,7 @@ export function RecipeCard({
   width,
   isViewed,
   isSelected,
-  onView,
+  onTitlePress,
   onToggle,
 }: RecipeCardProps): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ export function RecipeCard({
           .filter(Boolean)
           .join(', ')}
         aria-expanded={isViewed}
-        onPress={onView}
+        onPress={onTitlePress}
         style={[styles.row, styles.titleRow]}
       >
         <Text variant="heading" style={styles.rowText}>

@@ -14,7 +14,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRecordsStore } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
 import { useIsMotionReduced } from '../../theme/ReducedMotionProvider';
-import { useWriteGuard } from '../shared/useWriteGuard';
+import { useWriteGuard } from '../common/useWriteGuard';
 import { RecipeCard } from './RecipeCard';
 
 /** How much narrower than the screen's content a card is, so that the next one shows. */
@@ -24,7 +24,7 @@ type RecipeCarouselProps = {
   plan: Plan;
   recipes: Recipe[];
   viewedRecipe: Recipe;
-  onView: (recipeName: string) => void;
+  onViewedRecipeChange: (recipeName: string) => void;
 };
 
 /** The scroll position decides which recipe is in view. */
@@ -32,7 +32,7 @@ export function RecipeCarousel({
   plan,
   recipes,
   viewedRecipe,
-  onView,
+  onViewedRecipeChange,
 }: RecipeCarouselProps): ReactNode {
   const updatePlan = useRecordsStore((state) => state.updatePlan);
   const guardWrite = useWriteGuard();
@@ -50,7 +50,7 @@ export function RecipeCarousel({
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     const recipe = recipes[Math.round(event.nativeEvent.contentOffset.x / cardInterval)];
-    if (recipe) onView(recipe.name);
+    if (recipe) onViewedRecipeChange(recipe.name);
   }
 
   function toggleRecipe(recipe: Recipe): void {
@@ -82,7 +82,7 @@ export function RecipeCarousel({
               width={cardWidth}
               isViewed={hasAlternatives && recipe === viewedRecipe}
               isSelected={recipe.name === plan.selectedGroup}
-              onView={() => scrollToRecipe(recipe, !isMotionReduced)}
+              onTitlePress={() => scrollToRecipe(recipe, !isMotionReduced)}
               onToggle={hasAlternatives ? () => toggleRecipe(recipe) : undefined}
             />
           ))}

@@ -6,7 +6,7 @@ import { useOverlay } from '../../components/overlay/OverlayProvider';
 import { TextField } from '../../components/TextField';
 import { MAX_TITLE_LENGTH, type Plan, renamePlan } from '../../domain/plan';
 import { useRecordsStore } from '../../state/StoresProvider';
-import { useWriteGuard } from '../shared/useWriteGuard';
+import { useWriteGuard } from '../common/useWriteGuard';
 
 export function RenameDialog({ plan }: { plan: Plan }): ReactNode {
   const { t } = useTranslation();

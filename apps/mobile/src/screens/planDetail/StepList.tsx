@@ -7,7 +7,7 @@ import type { Step } from '../../domain/plan';
 import { getStartedGroup } from '../../domain/stepGroups';
 import type { Topic } from '../../domain/topic';
 import { spacing } from '../../theme/layout';
-import { formatGroupHeading } from '../shared/formatGroupHeading';
+import { formatGroupHeading } from '../common/formatGroupHeading';
 import { StepRow } from './StepRow';
 
 type StepListProps = {

@@ -4,7 +4,7 @@ import type { Plan, Step } from '../../domain/plan';
 import { getCareInstructions, type PlanMeta, type Recipe } from '../../domain/planMeta';
 import { getCountedSteps } from '../../domain/progress';
 import { getStartedGroup } from '../../domain/stepGroups';
-import { formatGroupHeading } from '../shared/formatGroupHeading';
+import { formatGroupHeading } from '../common/formatGroupHeading';
 import {
   formatAllergenWarning,
   formatDuration,

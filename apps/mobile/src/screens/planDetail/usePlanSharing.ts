@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Plan } from '../../domain/plan';
-import { useSystemActions } from '../shared/useSystemActions';
+import { useSystemActions } from '../common/useSystemActions';
 import { formatChecklist } from './formatChecklist';
 
 /** Returns a function that opens the share sheet. The checklist's labels are in the plan's language. */

@@ -217,6 +217,23 @@ describe('with a full disk', () => {
     expect(getStoredPhotoUris()).toEqual([]);
   });
 
+  test('a photo that could not be encoded is kept for Retry', async () => {
+    failWrites(/ImageManipulator/, DISK_FULL_MESSAGE);
+    await pressButton('Take photo');
+    clearFaults();
+    await pressButton('Retry');
+    expect(screen.getByRole('button', { name: 'Make plan' })).toBeEnabled();
+  });
+
+  test('a failed rotation keeps the photo as it was', async () => {
+    await pressButton('Take photo');
+    failWrites(/ImageManipulator/, DISK_FULL_MESSAGE);
+    await pressButton('Rotate photo');
+    expect(screen.getByText('Not enough space')).toBeOnTheScreen();
+    await pressButton('Make plan');
+    expect(getStoredPlan()).toMatchObject({ photoWidth: 1200, photoHeight: 1600 });
+  });
+
   test('Retry saves the received plan without generating again, even offline', async () => {
     const reply = await startStreamedGeneration();
     failWrites(/./, DISK_FULL_MESSAGE);

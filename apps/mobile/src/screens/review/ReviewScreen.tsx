@@ -13,7 +13,7 @@ import { TitleBar } from '../../components/TitleBar';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useIsOffline } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
-import { useWriteGuard } from '../shared/useWriteGuard';
+import { useWriteGuard } from '../common/useWriteGuard';
 import { GenerationView } from './GenerationView';
 import { PhotoPreview } from './PhotoPreview';
 import { ReviewNotice } from './ReviewNotice';
@@ -25,9 +25,8 @@ export function ReviewScreen({ navigation, route }: RootScreenProps<'Review'>): 
   const isOffline = useIsOffline();
   const guardWrite = useWriteGuard();
   const { showToast } = useToast();
-  const { photo, topicHint, rotatePhoto, changeTopic, saveDraft, deleteDraft } = useReviewPhoto(
-    route.params.source,
-  );
+  const { photo, topicHint, encodeOriginal, rotatePhoto, changeTopic, saveDraft, deleteDraft } =
+    useReviewPhoto(route.params.source);
   const { generation, startGeneration, resetGeneration } = usePlanGeneration(saveDraft);
 
   /** A running attempt or a received plan no longer matches a photo or topic that has changed. */
@@ -52,6 +51,7 @@ export function ReviewScreen({ navigation, route }: RootScreenProps<'Review'>): 
   }
 
   const hasPhoto = photo.status !== 'failed';
+  const canRetryEncoding = photo.status === 'failed' && photo.failure === 'diskFull';
   const failedGeneration = generation.status === 'failed' ? generation : undefined;
   const isWaitingForNetwork = isOffline && !failedGeneration?.receivedPlan;
 
@@ -89,6 +89,9 @@ export function ReviewScreen({ navigation, route }: RootScreenProps<'Review'>): 
         )}
       </ScreenBody>
       <ScreenFooter actionKey="review">
+        {canRetryEncoding && (
+          <Button icon={Refresh} label={t('common.retry')} onPress={() => void encodeOriginal()} />
+        )}
         {hasPhoto ? (
           <ButtonRow
             secondary={
@@ -105,7 +108,11 @@ export function ReviewScreen({ navigation, route }: RootScreenProps<'Review'>): 
             }
           />
         ) : (
-          <Button label={t('review.retake')} onPress={retakePhoto} />
+          <Button
+            variant={canRetryEncoding ? 'secondary' : 'primary'}
+            label={t('review.retake')}
+            onPress={retakePhoto}
+          />
         )}
       </ScreenFooter>
     </Screen>

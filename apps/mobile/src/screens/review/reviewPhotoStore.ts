@@ -15,7 +15,7 @@ export type PhotoFailure = 'unreadablePhoto' | 'diskFull';
 export type PhotoState =
   | { status: 'encoding'; uri: string }
   | ({ status: 'ready' } & Photo)
-  | { status: 'failed'; failure: PhotoFailure };
+  | { status: 'failed'; uri: string; failure: PhotoFailure };
 
 /** The photo under review, with its temporary files and its draft. Operations run one at a time. */
 export type ReviewPhoto = {
@@ -66,17 +66,16 @@ export function createReviewPhotoStore(
       encodeOriginal: () =>
         mutex.runExclusive(async () => {
           const { photo } = get();
-          if (photo.status !== 'encoding') return;
+          if (photo.status === 'ready') return;
           try {
             set({ photo: { status: 'ready', ...(await encodePhoto(photo.uri, 0)) } });
+            photoStore.deleteTemporaryFile(photo.uri);
           } catch (error) {
             const isDiskFull =
               classifyWriteError(error, photoStore.getAvailableBytes()) === 'diskFull';
-            set({
-              photo: { status: 'failed', failure: isDiskFull ? 'diskFull' : 'unreadablePhoto' },
-            });
+            const failure = isDiskFull ? 'diskFull' : 'unreadablePhoto';
+            set({ photo: { status: 'failed', uri: photo.uri, failure } });
           }
-          photoStore.deleteTemporaryFile(photo.uri);
         }),
 
       rotatePhoto: () =>
@@ -105,10 +104,7 @@ export function createReviewPhotoStore(
         }),
 
       deleteTemporaryFile: () =>
-        mutex.runExclusive(() => {
-          const { photo } = get();
-          if (photo.status !== 'failed') photoStore.deleteTemporaryFile(photo.uri);
-        }),
+        mutex.runExclusive(() => photoStore.deleteTemporaryFile(get().photo.uri)),
     };
   });
 }

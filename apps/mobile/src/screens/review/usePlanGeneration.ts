@@ -44,7 +44,7 @@ export function usePlanGeneration(saveDraft: () => Promise<Draft>): PlanGenerati
       },
     });
     if (signal.aborted) return;
-    endAttempt();
+    abortAttempt();
 
     if (outcome.status === 'saved') {
       navigation.replace('PlanDetail', { planId: outcome.planId });
@@ -57,13 +57,13 @@ export function usePlanGeneration(saveDraft: () => Promise<Draft>): PlanGenerati
   }
 
   /** Aborting also drops whatever an attempt still reports after it has ended. */
-  function endAttempt(): void {
+  function abortAttempt(): void {
     attemptRef.current?.abort();
     attemptRef.current = null;
   }
 
   function resetGeneration(): void {
-    endAttempt();
+    abortAttempt();
     setGeneration({ status: 'idle' });
   }
 

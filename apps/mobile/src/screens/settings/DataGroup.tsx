@@ -10,7 +10,7 @@ import { ConfirmDialog } from '../../components/overlay/ConfirmDialog';
 import { useOverlay } from '../../components/overlay/OverlayProvider';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRecordsStore } from '../../state/StoresProvider';
-import { useWriteGuard } from '../shared/useWriteGuard';
+import { useWriteGuard } from '../common/useWriteGuard';
 
 export function DataGroup({ onOpenPrivacy }: { onOpenPrivacy: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { PreferencePicker } from '../../components/pickers/PreferencePicker';
 import type { Preferences } from '../../domain/settings';
 import { LOCALES } from '../../i18n/locales';
 import { useSettingsStore } from '../../state/StoresProvider';
-import { useWriteGuard } from '../shared/useWriteGuard';
+import { useWriteGuard } from '../common/useWriteGuard';
 
 export function PreferencesGroup(): ReactNode {
   const { t } = useTranslation();

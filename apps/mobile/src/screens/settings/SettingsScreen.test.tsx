@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { createFakeBilling } from '../../../dev/fakeBilling';
 import {
@@ -12,7 +12,7 @@ import {
   pressControl,
   returnToForeground,
 } from '../../../test/support/app';
-import { buildDraft, buildPlan } from '../../../test/support/builders';
+import { buildCookContent, buildDraft, buildPlan } from '../../../test/support/builders';
 import { failWrites } from '../../../test/support/fakes/faults';
 import { setDeviceLocales } from '../../../test/support/fakes/localization';
 import { server } from '../../../test/support/fakes/server';
@@ -69,10 +69,14 @@ test('the interface follows a change of the device language', async () => {
 });
 
 test('a stored plan keeps its language', async () => {
-  await openSettings({ records: [buildPlan()] });
+  await openSettings({ records: [buildPlan(buildCookContent())] });
   await choosePreference(/^Language/, 'Deutsch');
-  await openTab(LOCALES.de.translation.tabs.Library);
-  expect(screen.getByText('Clear your desk')).toBeOnTheScreen();
+  const german = LOCALES.de.translation;
+  await openTab(german.tabs.Library);
+  await pressButton('Dinner tonight');
+  await pressButton(german.plan.menu);
+  await pressButton(german.common.share);
+  expect(jest.mocked(Share.share).mock.lastCall[0].message).toContain('Ingredients: Eggs');
   expect(getStoredPlan().language).toBe('en');
 });
 

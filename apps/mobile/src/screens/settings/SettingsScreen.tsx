@@ -16,6 +16,12 @@ import { SubscriptionGroup } from './SubscriptionGroup';
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   const tabBarInset = useTabBarInset();
+
+  function openPaywall(): void {
+    // The user may have left Settings during the entitlement check.
+    if (navigation.isFocused()) navigation.navigate('Paywall');
+  }
+
   return (
     <Screen>
       <ScreenHeader>
@@ -24,7 +30,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
         </Text>
       </ScreenHeader>
       <ScreenBody contentContainerStyle={[styles.body, { paddingBottom: tabBarInset }]}>
-        <ProStatusCard onOpenPaywall={() => navigation.navigate('Paywall')} />
+        <ProStatusCard onOpenPaywall={openPaywall} />
         <SectionLabel>{t('settings.plansSection')}</SectionLabel>
         <PreferencesGroup />
         <SectionLabel>{t('settings.subscriptionSection')}</SectionLabel>

@@ -7,7 +7,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useAccessStore } from '../../state/StoresProvider';
-import { useSystemActions } from '../shared/useSystemActions';
+import { useSystemActions } from '../common/useSystemActions';
 
 export function SubscriptionGroup(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { faults } from './faults';
 import { type FakeImage, readImageFile, writeTemporaryImage } from './files';
 
 export const releaseReference = jest.fn();
@@ -25,11 +26,11 @@ function manipulate({ width, height }: FakeImage) {
       if (degrees % 180 !== 0) [width, height] = [height, width];
     },
     renderAsync: async () => ({
-      saveAsync: async ({ format, compress }: { format: string; compress: number }) => ({
-        uri: writeTemporaryImage('ImageManipulator', { width, height, format, quality: compress }),
-        width,
-        height,
-      }),
+      async saveAsync({ format, compress: quality }: { format: string; compress: number }) {
+        faults.beforeWrite('ImageManipulator');
+        const uri = writeTemporaryImage('ImageManipulator', { width, height, format, quality });
+        return { uri, width, height };
+      },
       release: releaseReference,
     }),
     release: releaseReference,
