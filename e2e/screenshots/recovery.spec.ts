@@ -1,5 +1,6 @@
 import { buildPlan } from '../../apps/mobile/test/support/builders';
 import { test } from '../support/fixtures';
+import { drawRegions } from '../support/images';
 import { saveScreenshot } from '../support/screenshots';
 
 test('failed read at launch', async ({ app, page }) => {
@@ -25,6 +26,19 @@ test('full disk', async ({ app, page }) => {
   await app.getButton(app.t('review.makePlan')).click();
   await page.getByRole('alert').waitFor();
   await saveScreenshot(app, 'recovery-full-disk');
+});
+
+test('full disk while encoding', async ({ app, page }) => {
+  await app.launch();
+  const buffer = await drawRegions(page, { width: 30, height: 40 }, []);
+  await page.evaluate(() => {
+    HTMLCanvasElement.prototype.toBlob = () => {
+      throw new Error('ENOSPC');
+    };
+  });
+  await app.choosePhoto({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await app.getButton(app.t('common.retry')).waitFor();
+  await saveScreenshot(app, 'recovery-full-disk-encoding');
 });
 
 test('missing photo', async ({ app, page }) => {

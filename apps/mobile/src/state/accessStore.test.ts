@@ -120,6 +120,23 @@ describe('entitlement', () => {
     await expect(getAccess().purchasePackage('pro.yearly')).resolves.toBe('pending');
   });
 
+  test('no second purchase starts while one is running', async () => {
+    const { billing, getAccess } = await loadAccess();
+    const purchase = jest.spyOn(billing, 'purchase');
+    await Promise.all([
+      getAccess().purchasePackage('pro.yearly'),
+      getAccess().purchasePackage('pro.monthly'),
+    ]);
+    expect(purchase.mock.calls).toEqual([['pro.yearly']]);
+  });
+
+  test('a purchase can follow a cancelled one', async () => {
+    const { billing, getAccess } = await loadAccess('cancel');
+    await getAccess().purchasePackage('pro.yearly');
+    billing.setMode('succeed');
+    await expect(getAccess().purchasePackage('pro.yearly')).resolves.toBe('activated');
+  });
+
   test('a purchase counts even when its cache cannot be written', async () => {
     const { getAccess } = await loadAccess();
     failWrites();

@@ -37,6 +37,7 @@ export function createAccessStore({
 }: Pick<Services, 'api' | 'billing'>): StoreApi<AccessState> {
   let replyCount = 0;
   let acceptedReplyNumber = 0;
+  let runningPurchase: Promise<Entitlement | 'cancelled'> | null = null;
 
   return createStore<AccessState>((set, get) => {
     function setEntitlement(entitlement: Entitlement | null): void {
@@ -90,12 +91,16 @@ export function createAccessStore({
 
       async purchasePackage(packageId) {
         try {
-          const reply = await billing.purchase(packageId);
+          // A Paywall that is reopened during a slow purchase waits for that purchase.
+          runningPurchase ??= billing.purchase(packageId);
+          const reply = await runningPurchase;
           if (reply === 'cancelled') return 'cancelled';
           await acceptEntitlement(reply, ++replyCount);
           return reply.isPro ? 'activated' : 'pending';
         } catch (error) {
           return classifyBillingError(error);
+        } finally {
+          runningPurchase = null;
         }
       },
 

@@ -18,7 +18,7 @@ type LibraryHeaderProps = {
 export function LibraryHeader({ canSearch, query, onQueryChange }: LibraryHeaderProps): ReactNode {
   const { t } = useTranslation();
 
-  if (canSearch && query !== null) {
+  if (query !== null) {
     return (
       <ScreenHeader>
         <Input

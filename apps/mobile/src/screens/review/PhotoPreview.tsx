@@ -2,41 +2,27 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
 import { MissingPhoto } from '../../components/photo/MissingPhoto';
 import { PhotoBackdrop, PhotoImage } from '../../components/photo/PhotoImage';
 import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
-import type { PhotoState } from './reviewPhotoStore';
 
 /** The whole photo in a frame that is at most as tall as the viewfinder. */
-export function PhotoPreview({ photo }: { photo: PhotoState }): ReactNode {
+export function PhotoPreview({ uri }: { uri: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const frameWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  const [failedUri, setFailedUri] = useState<string | null>(null);
   return (
     <View style={[styles.frame, { maxHeight: (frameWidth * 4) / 3 }]}>
-      {photo.status === 'failed' ? (
-        <EmptyState
-          face="error"
-          title={t(`failures.titles.${photo.failure}`)}
-          message={t(`failures.${photo.failure}Advice`)}
-        />
+      {failedUri === uri ? (
+        <MissingPhoto hasCaption />
       ) : (
-        <ContainedPhoto uri={photo.uri} />
+        <View accessible role="img" aria-label={t('review.photo')} style={StyleSheet.absoluteFill}>
+          <PhotoBackdrop uri={uri} />
+          <PhotoImage uri={uri} contentFit="contain" onError={() => setFailedUri(uri)} />
+        </View>
       )}
-    </View>
-  );
-}
-
-function ContainedPhoto({ uri }: { uri: string }): ReactNode {
-  const { t } = useTranslation();
-  const [failedUri, setFailedUri] = useState<string | null>(null);
-  if (failedUri === uri) return <MissingPhoto hasCaption />;
-  return (
-    <View accessible role="img" aria-label={t('review.photo')} style={StyleSheet.absoluteFill}>
-      <PhotoBackdrop uri={uri} />
-      <PhotoImage uri={uri} contentFit="contain" onError={() => setFailedUri(uri)} />
     </View>
   );
 }

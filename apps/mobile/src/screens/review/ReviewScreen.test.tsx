@@ -225,6 +225,14 @@ describe('with a full disk', () => {
     expect(screen.getByRole('button', { name: 'Make plan' })).toBeEnabled();
   });
 
+  test('a double tap on the Retry of a failed encoding does not send the photo', async () => {
+    failWrites(/ImageManipulator/, DISK_FULL_MESSAGE);
+    await pressButton('Take photo');
+    clearFaults();
+    await doubleTapAcrossButtons('Retry', 'Make plan');
+    expect(server.generations).toEqual([]);
+  });
+
   test('a failed rotation keeps the photo as it was', async () => {
     await pressButton('Take photo');
     failWrites(/ImageManipulator/, DISK_FULL_MESSAGE);

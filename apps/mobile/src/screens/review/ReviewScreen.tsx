@@ -15,6 +15,7 @@ import { useIsOffline } from '../../state/StoresProvider';
 import { spacing } from '../../theme/layout';
 import { useWriteGuard } from '../common/useWriteGuard';
 import { GenerationView } from './GenerationView';
+import { PhotoFailureView } from './PhotoFailureView';
 import { PhotoPreview } from './PhotoPreview';
 import { ReviewNotice } from './ReviewNotice';
 import { usePlanGeneration } from './usePlanGeneration';
@@ -50,70 +51,61 @@ export function ReviewScreen({ navigation, route }: RootScreenProps<'Review'>): 
     return <GenerationView photo={photo} progress={generation} onCancel={resetGeneration} />;
   }
 
-  const hasPhoto = photo.status !== 'failed';
-  const canRetryEncoding = photo.status === 'failed' && photo.failure === 'diskFull';
+  if (photo.status === 'failed') {
+    return (
+      <PhotoFailureView
+        failure={photo.failure}
+        onBack={() => navigation.goBack()}
+        onRetry={() => void encodeOriginal()}
+        onRetake={retakePhoto}
+      />
+    );
+  }
+
   const failedGeneration = generation.status === 'failed' ? generation : undefined;
   const isWaitingForNetwork = isOffline && !failedGeneration?.receivedPlan;
 
   return (
     <Screen>
       <TitleBar
-        title={hasPhoto ? t('review.title') : t('review.photo')}
+        title={t('review.title')}
         onBack={() => navigation.goBack()}
         action={
-          hasPhoto && (
-            <IconButton
-              icon={CropRotateTl}
-              label={t('review.rotate')}
-              onPress={() => applyChange(rotatePhoto())}
-            />
-          )
+          <IconButton
+            icon={CropRotateTl}
+            label={t('review.rotate')}
+            onPress={() => applyChange(rotatePhoto())}
+          />
         }
       />
       <ScreenBody>
-        <PhotoPreview photo={photo} />
-        {hasPhoto && (
-          <View style={styles.options}>
-            <View style={styles.topics}>
-              <TopicPicker
-                value={topicHint}
-                onChange={(topic) => applyChange(changeTopic(topic))}
-              />
-            </View>
-            <ReviewNotice
-              failure={failedGeneration?.failure}
-              isOffline={isWaitingForNetwork}
-              onSaveForLater={saveForLater}
-            />
+        <PhotoPreview uri={photo.uri} />
+        <View style={styles.options}>
+          <View style={styles.topics}>
+            <TopicPicker value={topicHint} onChange={(topic) => applyChange(changeTopic(topic))} />
           </View>
-        )}
+          <ReviewNotice
+            failure={failedGeneration?.failure}
+            isOffline={isWaitingForNetwork}
+            onSaveForLater={saveForLater}
+          />
+        </View>
       </ScreenBody>
       <ScreenFooter actionKey="review">
-        {canRetryEncoding && (
-          <Button icon={Refresh} label={t('common.retry')} onPress={() => void encodeOriginal()} />
-        )}
-        {hasPhoto ? (
-          <ButtonRow
-            secondary={
-              <Button variant="secondary" label={t('review.retake')} onPress={retakePhoto} />
-            }
-            primary={
-              <Button
-                icon={failedGeneration ? Refresh : Sparks}
-                label={failedGeneration ? t('common.retry') : t('review.makePlan')}
-                isDisabled={isWaitingForNetwork}
-                isBusy={generation.status === 'preparing'}
-                onPress={startGeneration}
-              />
-            }
-          />
-        ) : (
-          <Button
-            variant={canRetryEncoding ? 'secondary' : 'primary'}
-            label={t('review.retake')}
-            onPress={retakePhoto}
-          />
-        )}
+        <ButtonRow
+          secondary={
+            <Button variant="secondary" label={t('review.retake')} onPress={retakePhoto} />
+          }
+          primary={
+            <Button
+              icon={failedGeneration ? Refresh : Sparks}
+              label={failedGeneration ? t('common.retry') : t('review.makePlan')}
+              isDisabled={isWaitingForNetwork}
+              isBusy={generation.status === 'preparing'}
+              onPress={startGeneration}
+            />
+          }
+        />
       </ScreenFooter>
     </Screen>
   );

@@ -12,7 +12,7 @@ import { classifyWriteError } from '../../storage/writeFailure';
 
 export type PhotoFailure = 'unreadablePhoto' | 'diskFull';
 
-export type PhotoState =
+type PhotoState =
   | { status: 'encoding'; uri: string }
   | ({ status: 'ready' } & Photo)
   | { status: 'failed'; uri: string; failure: PhotoFailure };
